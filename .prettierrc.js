@@ -1,0 +1,10 @@
+module.exports = {
+    arrowParens: 'avoid',
+    bracketSameLine: true,
+    bracketSpacing: true,
+    printWidth: 120,
+    singleQuote: true,
+    tabWidth: 4,
+    trailingComma: 'all',
+    overrides: [{ files: '*.md', options: { tabWidth: 2 } }],
+};
