@@ -1,0 +1,106 @@
+import { exceedsMaxCoverage } from '../areaLimits';
+import { getBoundingRect, getUnionArea, type Point, type Rect, type Size } from '../geometry';
+import { coverCluster, type FitContext } from './clusterCover';
+import { findClusters } from './clustering';
+import { type Contact, getUncontainedContacts } from './contacts';
+import { getEvidencePoints } from './evidencePoints';
+import { MISS_COST } from './margins';
+import { getRectArea } from './rectArea';
+import { MAX_SUGGESTION_COUNT, type SuggestedRect } from './suggestionTypes';
+
+/** The share of the screen that one more rectangle must save. */
+const RECT_COST = 0.003;
+
+interface Fault {
+    points: readonly Point[];
+    rects: Rect[];
+    area: number;
+}
+
+function createFault(points: readonly Point[], rectCount: number, context: FitContext): Fault {
+    const rects = coverCluster(points, rectCount, context);
+    return { points, rects, area: getUnionArea(rects) };
+}
+
+function getRects(faults: readonly Fault[]): Rect[] {
+    return faults.flatMap(fault => fault.rects);
+}
+
+/** Returns the value of the touches that `fault` catches less the area that it blocks. */
+function getBenefit(fault: Fault, context: FitContext): number {
+    return (MISS_COST * fault.points.length) / context.pointCount - fault.area;
+}
+
+/** Merges faults that one rectangle covers as well as two, then merges or drops the cheapest until the list fits. */
+function reduceFaults(faults: Fault[], context: FitContext): Fault[] {
+    const [merge] = faults
+        .flatMap((first, index) =>
+            faults.slice(index + 1).map(second => {
+                const boundingRect = getRects([first, second]).reduce(getBoundingRect);
+                return { first, second, addedArea: getRectArea(boundingRect) - first.area - second.area };
+            }),
+        )
+        .sort((first, second) => first.addedArea - second.addedArea);
+    if (!merge || (merge.addedArea > RECT_COST && faults.length <= MAX_SUGGESTION_COUNT)) {
+        return faults;
+    }
+    const weakestFault = faults.reduce((weakest, fault) =>
+        getBenefit(fault, context) < getBenefit(weakest, context) ? fault : weakest,
+    );
+    if (merge.addedArea > getBenefit(weakestFault, context)) {
+        return reduceFaults(
+            faults.filter(fault => fault !== weakestFault),
+            context,
+        );
+    }
+    const otherFaults = faults.filter(fault => fault !== merge.first && fault !== merge.second);
+    const mergedFault = createFault([...merge.first.points, ...merge.second.points], 1, context);
+    return reduceFaults([...otherFaults, mergedFault], context);
+}
+
+/** Gives each unused rectangle to the fault whose area it reduces most. */
+function subdivideFaults(faults: Fault[], context: FitContext): Fault[] {
+    if (getRects(faults).length >= MAX_SUGGESTION_COUNT) {
+        return faults;
+    }
+    const [best] = faults
+        .map(fault => {
+            const subdivided = createFault(fault.points, fault.rects.length + 1, context);
+            return { fault, subdivided, savedArea: fault.area - subdivided.area };
+        })
+        .sort((first, second) => second.savedArea - first.savedArea);
+    if (!best || best.savedArea < RECT_COST) {
+        return faults;
+    }
+    return subdivideFaults(
+        faults.map(fault => (fault === best.fault ? best.subdivided : fault)),
+        context,
+    );
+}
+
+function limitCoverage(faults: Fault[], context: FitContext): Fault[] {
+    const keptFaults = [...faults].sort((first, second) => getBenefit(second, context) - getBenefit(first, context));
+    while (exceedsMaxCoverage(getUnionArea(getRects(keptFaults)))) {
+        keptFaults.pop();
+    }
+    return keptFaults;
+}
+
+function countTouches(rects: readonly Rect[], contacts: readonly Contact[]): SuggestedRect[] {
+    let remainingContacts = contacts;
+    return rects.map(rect => {
+        const previousCount = remainingContacts.length;
+        remainingContacts = getUncontainedContacts(remainingContacts, [rect]);
+        return { ...rect, touchCount: previousCount - remainingContacts.length };
+    });
+}
+
+export function computeFittedSuggestions(contacts: readonly Contact[], usableSize: Size): SuggestedRect[] {
+    const points = getEvidencePoints(contacts, usableSize);
+    const context = { usableSize, pointCount: points.length };
+    const candidates = findClusters(points, getRectArea(usableSize))
+        .map(cluster => createFault(cluster, 1, context))
+        .filter(fault => getBenefit(fault, context) > RECT_COST);
+    const faults = limitCoverage(subdivideFaults(reduceFaults(candidates, context), context), context);
+    return countTouches(getRects(faults), contacts).sort((first, second) => second.touchCount - first.touchCount);
+}
