@@ -1,6 +1,7 @@
+import type { Metrics } from 'react-native-safe-area-context';
 import type { BlockedTouchCount } from '../../src/domain/blockedTouches/blockedTouchCount';
 import type { BlockingStatus, PermissionStatus } from '../../src/domain/blockingStatus';
-import type { DisplayGeometry } from '../../src/domain/displayGeometry';
+import { type DisplayGeometry, getDisplaySize } from '../../src/domain/displayGeometry';
 import type { Size } from '../../src/domain/geometry';
 import { type Appearance, DEFAULT_SETTINGS, getServiceSettings, type ServiceSettings } from '../../src/domain/settings';
 import type { AddTileResult, DeviceInfo, MirroredAreas } from '../../src/native/OverlayControl';
@@ -51,6 +52,19 @@ export function createDisplayGeometry(
 
 export function getNavigationMode({ insets, density }: DisplayGeometry): NavigationMode {
     return insets.bottom / density === NAVIGATION_BAR_HEIGHTS_DP.gestures ? 'gestures' : 'buttons';
+}
+
+export function getSafeAreaMetrics(displayGeometry: DisplayGeometry): Metrics {
+    const { density, insets } = displayGeometry;
+    return {
+        frame: { x: 0, y: 0, ...getDisplaySize(displayGeometry) },
+        insets: {
+            top: insets.top / density,
+            right: insets.right / density,
+            bottom: insets.bottom / density,
+            left: insets.left / density,
+        },
+    };
 }
 
 export const EMPTY_NATIVE_DATA: NativeData = {
