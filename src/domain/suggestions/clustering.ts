@@ -1,20 +1,12 @@
-import type { Point } from '../geometry';
-import { combineMoments, getMoments, getPointMoments, type Moments } from './moments';
+import { type Cluster, createCluster, getStrayCost } from './clusterCost';
+import type { EvidencePoint } from './evidencePoints';
+import { combineMoments, getMoments, getPointMoments } from './moments';
 
-/** The size expected of a fault before any touch is seen: about the radius of a fingertip's contact. */
-const PRIOR_SPREAD_DP = 12;
-/** Structure finer than this, such as coordinates rounded to the sensor pitch, does not separate clusters. */
-const RESOLUTION_DP = 4;
 const INITIAL_CELL_SIZE_DP = 8;
 const CELL_GROWTH_FACTOR = 1.4;
 /** Merging takes cubic time in the number of initial clusters. */
 const MAX_INITIAL_CLUSTER_COUNT = 56;
 const REASSIGNMENT_COUNT = 2;
-
-interface Cluster {
-    moments: Moments;
-    cost: number;
-}
 
 interface Merge {
     first: Cluster;
@@ -23,31 +15,8 @@ interface Merge {
     costChange: number;
 }
 
-/** Stirling's series; the error is below 0.003 for `value` >= 1. */
-function getLogGamma(value: number): number {
-    return (value - 0.5) * Math.log(value) - value + 0.5 * Math.log(2 * Math.PI) + 1 / (12 * value);
-}
-
-/**
- * The cost is the negative log probability that the points form one Gaussian cluster: its mean is uniform over
- * `screenArea`, its covariance has an inverse-Wishart prior with 2 degrees of freedom, and the partition has a
- * Dirichlet process prior. A cluster of one point, a stray touch, costs log(screenArea).
- */
-function createCluster(moments: Moments, screenArea: number): Cluster {
-    const { count, scatterXX, scatterXY, scatterYY } = moments;
-    const priorScatter = PRIOR_SPREAD_DP ** 2;
-    const addedScatter = priorScatter + (count - 1) * RESOLUTION_DP ** 2;
-    const determinant = (scatterXX + addedScatter) * (scatterYY + addedScatter) - scatterXY ** 2;
-    const cost =
-        Math.log((screenArea * count) / priorScatter ** 2) +
-        (count - 1) * Math.log(2 * Math.PI) +
-        ((count + 1) / 2) * Math.log(determinant) -
-        2 * getLogGamma(count);
-    return { moments, cost };
-}
-
-function groupPoints<Key>(points: readonly Point[], getKey: (point: Point) => Key): Point[][] {
-    const groups = new Map<Key, Point[]>();
+function groupPoints<Key>(points: readonly EvidencePoint[], getKey: (point: EvidencePoint) => Key): EvidencePoint[][] {
+    const groups = new Map<Key, EvidencePoint[]>();
     for (const point of points) {
         const key = getKey(point);
         const group = groups.get(key) ?? [];
@@ -58,7 +27,7 @@ function groupPoints<Key>(points: readonly Point[], getKey: (point: Point) => Ke
 }
 
 /** Groups `points` by the finest square grid on which they occupy at most MAX_INITIAL_CLUSTER_COUNT cells. */
-function groupByCell(points: readonly Point[], cellSize: number): Point[][] {
+function groupByCell(points: readonly EvidencePoint[], cellSize: number): EvidencePoint[][] {
     const groups = groupPoints(points, ({ x, y }) => `${Math.floor(x / cellSize)},${Math.floor(y / cellSize)}`);
     return groups.length > MAX_INITIAL_CLUSTER_COUNT ? groupByCell(points, cellSize * CELL_GROWTH_FACTOR) : groups;
 }
@@ -100,13 +69,19 @@ function mergeClusters(initialClusters: Cluster[], screenArea: number): Cluster[
     return bestClusters;
 }
 
-/** Moves each point to the cluster where it costs least, or to a group of its own when a stray costs less. */
-function reassignPoints(points: readonly Point[], clusters: readonly Cluster[], screenArea: number): Point[][] {
+/** Moves each point to the cluster where it costs least, and omits it when it costs less as a stray. */
+function reassignPoints(
+    points: readonly EvidencePoint[],
+    clusters: readonly Cluster[],
+    strayCount: number,
+    screenArea: number,
+): EvidencePoint[][] {
     const candidates = clusters.filter(cluster => cluster.moments.count > 1);
-    return groupPoints<Cluster | Point>(points, point => {
+    const strayCost = getStrayCost(strayCount + 1, screenArea) - getStrayCost(strayCount, screenArea);
+    const groups = groupPoints<Cluster | EvidencePoint>(points, point => {
         const pointMoments = getPointMoments(point);
-        let owner: Cluster | Point = point;
-        let lowestCost = Math.log(screenArea);
+        let owner: Cluster | EvidencePoint = point;
+        let lowestCost = strayCost;
         for (const cluster of candidates) {
             const cost = createCluster(combineMoments(cluster.moments, pointMoments), screenArea).cost - cluster.cost;
             if (cost < lowestCost) {
@@ -116,16 +91,33 @@ function reassignPoints(points: readonly Point[], clusters: readonly Cluster[], 
         }
         return owner;
     });
+    return groups.filter(group => group.length > 1);
 }
 
-/** Partitions `points` (dp) into round or elongated clusters and omits the strays. `screenArea` is in dp². */
-export function findClusters(points: readonly Point[], screenArea: number): Point[][] {
+/** Keeps the densest `groups`, as many as give the lowest total cost when all other points count as strays. */
+function selectSignificantGroups(groups: EvidencePoint[][], pointCount: number, screenArea: number): EvidencePoint[][] {
+    const candidates = groups
+        .map(group => ({ group, cost: createCluster(getMoments(group), screenArea).cost }))
+        .sort((first, second) => first.cost / first.group.length - second.cost / second.group.length);
+    let strayCount = pointCount;
+    let clusterCost = 0;
+    const totalCosts = [getStrayCost(strayCount, screenArea)];
+    for (const { group, cost } of candidates) {
+        strayCount -= group.length;
+        clusterCost += cost;
+        totalCosts.push(clusterCost + getStrayCost(strayCount, screenArea));
+    }
+    return candidates.slice(0, totalCosts.indexOf(Math.min(...totalCosts))).map(({ group }) => group);
+}
+
+/** Partitions `points` into round or elongated clusters and omits the strays. `screenArea` is in dp². */
+export function findClusters(points: readonly EvidencePoint[], screenArea: number): EvidencePoint[][] {
     let groups = groupByCell(points, INITIAL_CELL_SIZE_DP);
     for (let iteration = 0; iteration < REASSIGNMENT_COUNT; iteration++) {
+        const strayCount = groups.reduce((count, group) => count - group.length, points.length);
         const clusters = groups.map(group => createCluster(getMoments(group), screenArea));
-        groups = reassignPoints(points, mergeClusters(clusters, screenArea), screenArea).filter(
-            group => group.length > 1,
-        );
+        const reassignedGroups = reassignPoints(points, mergeClusters(clusters, screenArea), strayCount, screenArea);
+        groups = selectSignificantGroups(reassignedGroups, points.length, screenArea);
     }
     return groups;
 }

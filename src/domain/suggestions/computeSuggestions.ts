@@ -1,8 +1,9 @@
 import { exceedsMaxCoverage } from '../areaLimits';
 import { EPSILON, getUnionArea, type Rect, type Size } from '../geometry';
 import { type Contact, getContactShare, groupContacts } from './contacts';
-import { computeFittedSuggestions } from './fittedSuggestions';
+import { computeFittedSuggestions, type FittedSuggestions } from './fittedSuggestions';
 import { computeGridSuggestions } from './gridSuggestions';
+import { MISS_COST } from './margins';
 import type { InputSample, Recommendation, SuggestionResult } from './suggestionTypes';
 
 export type { InputSample, Recommendation, SuggestedRect, SuggestionResult } from './suggestionTypes';
@@ -10,41 +11,47 @@ export type { InputSample, Recommendation, SuggestedRect, SuggestionResult } fro
 const SUFFICIENT_GRID_SHARE = 0.95;
 /** Fewer contacts without a pattern are isolated touches, not evidence of electrical noise or moisture. */
 const MIN_SCATTERED_CONTACT_COUNT = 8;
-const MAX_SCATTERED_FITTED_SHARE = 0.5;
+const MIN_EXPLAINED_SHARE = 0.5;
+/** The share of the screen that a fitted list must save when it contains no more contacts than the grid's. */
+const MIN_SAVED_AREA = 0.05;
 /** Intersection over union of the regions that two lists cover. */
 const MIN_EQUIVALENT_OVERLAP = 0.8;
 
-function isGridSufficient(grid: readonly Rect[], gridShare: number): boolean {
-    return gridShare >= SUFFICIENT_GRID_SHARE - EPSILON && !exceedsMaxCoverage(getUnionArea(grid));
+type Outcome = Recommendation | 'scattered';
+
+interface Analysis extends Omit<SuggestionResult, 'recommended'> {
+    outcome: Outcome;
 }
 
-function chooseRecommendation(
-    contacts: readonly Contact[],
-    grid: readonly Rect[],
-    fitted: readonly Rect[],
-): Recommendation | 'scattered' {
+/** Both parameters are positive when the fitted list is ahead of the grid's. */
+function isFittedBetter(gainedContactShare: number, savedArea: number): boolean {
+    return gainedContactShare > 0 || savedArea + MISS_COST * gainedContactShare > MIN_SAVED_AREA;
+}
+
+function chooseOutcome(contacts: readonly Contact[], grid: readonly Rect[], fitted: FittedSuggestions): Outcome {
+    const gridArea = getUnionArea(grid);
+    const isGridUsable = grid.length > 0 && !exceedsMaxCoverage(gridArea);
     const gridShare = getContactShare(contacts, grid);
-    if (isGridSufficient(grid, gridShare)) {
+    if (isGridUsable && gridShare >= SUFFICIENT_GRID_SHARE - EPSILON) {
         return 'grid';
     }
-    const fittedShare = getContactShare(contacts, fitted);
-    if (contacts.length >= MIN_SCATTERED_CONTACT_COUNT && fittedShare < MAX_SCATTERED_FITTED_SHARE) {
+    if (contacts.length >= MIN_SCATTERED_CONTACT_COUNT && fitted.explainedShare < MIN_EXPLAINED_SHARE) {
         return 'scattered';
     }
-    if (grid.length > 0 && !exceedsMaxCoverage(getUnionArea(grid)) && fittedShare <= gridShare) {
+    if (
+        isGridUsable &&
+        !isFittedBetter(getContactShare(contacts, fitted.rects) - gridShare, gridArea - getUnionArea(fitted.rects))
+    ) {
         return 'grid';
     }
-    return fitted.length > 0 ? 'fitted' : 'none';
+    return fitted.rects.length > 0 ? 'fitted' : 'none';
 }
 
-function analyzeSamples(
-    samples: readonly InputSample[],
-    usableSize: Size,
-): Omit<SuggestionResult, 'recommended'> & { outcome: Recommendation | 'scattered' } {
+function analyzeSamples(samples: readonly InputSample[], usableSize: Size): Analysis {
     const contacts = groupContacts(samples);
     const grid = computeGridSuggestions(contacts, usableSize);
     const fitted = computeFittedSuggestions(contacts, usableSize);
-    return { grid, fitted, outcome: chooseRecommendation(contacts, grid, fitted) };
+    return { grid, fitted: fitted.rects, outcome: chooseOutcome(contacts, grid, fitted) };
 }
 
 /** Returns both lists of suggestions and the one to preselect. `usableSize` is in dp. */

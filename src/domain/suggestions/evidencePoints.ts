@@ -9,6 +9,12 @@ const MOVE_INTERVAL_MS = 100;
 const MAX_PATH_POINT_COUNT = 60;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
+/** In dp. */
+export interface EvidencePoint extends Point {
+    /** False for the start of a contact. */
+    isOnPath: boolean;
+}
+
 /** Keeps about `targetCount` items. Unlike a fixed stride, the golden ratio cannot alias with alternating faults. */
 function subsampleItems<Item>(items: readonly Item[], targetCount: number): Item[] {
     const keptShare = targetCount / items.length;
@@ -34,12 +40,18 @@ function getPathPoints(contact: Contact, totalHoldDuration: number): Point[] {
     });
 }
 
-/** Returns the points to fit, in dp: where contacts start, and the paths of held contacts. */
-export function getEvidencePoints(contacts: readonly Contact[], usableSize: Size): Point[] {
+/** Returns the points to fit: where contacts start, and the paths of held contacts. */
+export function getEvidencePoints(contacts: readonly Contact[], usableSize: Size): EvidencePoint[] {
+    const createPoint = ({ x, y }: Point, isOnPath: boolean): EvidencePoint => ({
+        x: x * usableSize.width,
+        y: y * usableSize.height,
+        isOnPath,
+    });
     const heldContacts = contacts.filter(contact => getDuration(contact) >= MIN_HOLD_DURATION_MS);
     const totalHoldDuration = heldContacts.reduce((total, contact) => total + getDuration(contact), 0);
+    const pathPoints = heldContacts.flatMap(contact => getPathPoints(contact, totalHoldDuration));
     return [
-        ...subsampleItems(contacts, MAX_START_COUNT).map(contact => contact.start),
-        ...heldContacts.flatMap(contact => getPathPoints(contact, totalHoldDuration)),
-    ].map(({ x, y }) => ({ x: x * usableSize.width, y: y * usableSize.height }));
+        ...subsampleItems(contacts, MAX_START_COUNT).map(contact => createPoint(contact.start, false)),
+        ...pathPoints.map(point => createPoint(point, true)),
+    ];
 }

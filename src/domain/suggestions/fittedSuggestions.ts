@@ -1,9 +1,9 @@
 import { exceedsMaxCoverage } from '../areaLimits';
-import { getBoundingRect, getUnionArea, type Point, type Rect, type Size } from '../geometry';
-import { coverCluster, type FitContext } from './clusterCover';
+import { getBoundingRect, getUnionArea, type Rect, type Size } from '../geometry';
+import { coverCluster, type FitContext, getMaxRectCount } from './clusterCover';
 import { findClusters } from './clustering';
 import { type Contact, getUncontainedContacts } from './contacts';
-import { getEvidencePoints } from './evidencePoints';
+import { type EvidencePoint, getEvidencePoints } from './evidencePoints';
 import { MISS_COST } from './margins';
 import { getRectArea } from './rectArea';
 import { MAX_SUGGESTION_COUNT, type SuggestedRect } from './suggestionTypes';
@@ -11,13 +11,19 @@ import { MAX_SUGGESTION_COUNT, type SuggestedRect } from './suggestionTypes';
 /** The share of the screen that one more rectangle must save. */
 const RECT_COST = 0.003;
 
+export interface FittedSuggestions {
+    rects: SuggestedRect[];
+    /** The share of the evidence points that belong to a covered fault. */
+    explainedShare: number;
+}
+
 interface Fault {
-    points: readonly Point[];
+    points: readonly EvidencePoint[];
     rects: Rect[];
     area: number;
 }
 
-function createFault(points: readonly Point[], rectCount: number, context: FitContext): Fault {
+function createFault(points: readonly EvidencePoint[], rectCount: number, context: FitContext): Fault {
     const rects = coverCluster(points, rectCount, context);
     return { points, rects, area: getUnionArea(rects) };
 }
@@ -64,6 +70,7 @@ function subdivideFaults(faults: Fault[], context: FitContext): Fault[] {
         return faults;
     }
     const [best] = faults
+        .filter(fault => fault.rects.length < getMaxRectCount(fault.points))
         .map(fault => {
             const subdivided = createFault(fault.points, fault.rects.length + 1, context);
             return { fault, subdivided, savedArea: fault.area - subdivided.area };
@@ -95,12 +102,15 @@ function countTouches(rects: readonly Rect[], contacts: readonly Contact[]): Sug
     });
 }
 
-export function computeFittedSuggestions(contacts: readonly Contact[], usableSize: Size): SuggestedRect[] {
+export function computeFittedSuggestions(contacts: readonly Contact[], usableSize: Size): FittedSuggestions {
     const points = getEvidencePoints(contacts, usableSize);
     const context = { usableSize, pointCount: points.length };
     const candidates = findClusters(points, getRectArea(usableSize))
         .map(cluster => createFault(cluster, 1, context))
         .filter(fault => getBenefit(fault, context) > RECT_COST);
     const faults = limitCoverage(subdivideFaults(reduceFaults(candidates, context), context), context);
-    return countTouches(getRects(faults), contacts).sort((first, second) => second.touchCount - first.touchCount);
+    return {
+        rects: countTouches(getRects(faults), contacts).sort((first, second) => second.touchCount - first.touchCount),
+        explainedShare: faults.reduce((total, fault) => total + fault.points.length / points.length, 0),
+    };
 }
