@@ -13,10 +13,12 @@ export function DesktopFrame(): ReactElement {
     const scale = useSyncExternalStore(subscribeToResize, () => Math.min(window.innerHeight / FRAME_HEIGHT, 1));
     return (
         <main className="desktop">
-            <iframe title="Phone" src="./" style={{ scale }} />
+            <iframe title="Phone" src="./" style={{ scale }} onLoad={event => event.currentTarget.focus()} />
             <aside>
                 <h1>Stillglass preview</h1>
-                <p>The real app on a simulated Android phone. Drag with the mouse as you would with a finger.</p>
+                <p>
+                    The real app on a simulated Android phone. Drag with the mouse to draw, and scroll with the wheel.
+                </p>
                 <dl>
                     <dt>Preview controls, at the top</dt>
                     <dd>The tile and notification, sample data, a reboot, and ghost touches for a detection run.</dd>

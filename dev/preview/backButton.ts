@@ -21,9 +21,10 @@ Object.assign(globalThis, { REACT_NAVIGATION_DEVTOOLS: navigationContainers });
  * whether one consumed it. Paper and React Navigation do not subscribe to `BackHandler` in a browser.
  */
 export function dispatchBack(): boolean {
-    const dialogBackdrop = [...document.querySelectorAll<HTMLElement>('[data-testid$="-backdrop"]')].at(-1);
-    if (dialogBackdrop !== undefined) {
-        dialogBackdrop.click();
+    // The last row of buttons in an AppDialog starts with the one that dismisses it.
+    const buttonRow = [...document.querySelectorAll('[role="dialog"] button')].at(-1)?.parentElement;
+    if (buttonRow) {
+        buttonRow.querySelector('button')?.click();
         return true;
     }
     if ([...backListeners].reverse().some(listener => listener())) {

@@ -1,10 +1,10 @@
-/** react-native-web warns about these, although they are correct on a phone and have no effect on the preview. */
-const BROWSER_ONLY_WARNINGS = ['Animated: `useNativeDriver` is not supported'];
+/** react-native-web runs native-driver animations in JavaScript and warns about it, although the app's code is right. */
+const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
 
 const logWarning = console.warn;
 
 console.warn = (message, ...args): void => {
-    if (!BROWSER_ONLY_WARNINGS.some(prefix => String(message).startsWith(prefix))) {
+    if (!String(message).startsWith(NATIVE_DRIVER_WARNING)) {
         logWarning(message, ...args);
     }
 };

@@ -16,6 +16,10 @@ let revision = 0;
 let foreground: Foreground = window.location.hash === BOOT_HASH ? 'otherApp' : 'app';
 let isAppRunning = foreground === 'app';
 
+function saveDeviceState(): void {
+    localStorage.setItem(DEVICE_STORAGE_KEY, JSON.stringify(fake.getSnapshot()));
+}
+
 function notifyListeners(): void {
     revision += 1;
     listeners.forEach(listener => listener());
@@ -73,10 +77,10 @@ export function loadSeed({ storageEntries, deviceState }: Seed): void {
 }
 
 fake.onOpenSystemPage = setForeground;
-fake.addListener('change', () => {
-    localStorage.setItem(DEVICE_STORAGE_KEY, JSON.stringify(fake.getSnapshot()));
-    notifyListeners();
-});
+fake.addListener('change', saveDeviceState);
+fake.addListener('change', notifyListeners);
+// "Delete all data" empties localStorage, but a phone keeps its permissions.
+window.addEventListener('pagehide', () => fake.getCalls('clearData').length > 0 && saveDeviceState());
 Object.defineProperty(document, 'visibilityState', { get: () => (foreground === 'app' ? 'visible' : 'hidden') });
 // For the browser console and for `page.evaluate`.
 Object.assign(window, { fakeOverlayControl: fake });

@@ -187,7 +187,8 @@
     position: absolute;
     bottom: auto;
     max-height: 100%;
-    padding: 40px 16px 20px;
+    padding: 0 16px 20px;
+    border-top: 40px solid var(--page);
     border-radius: 0 0 24px 24px;
 
     .controls {
