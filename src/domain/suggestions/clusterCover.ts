@@ -1,7 +1,7 @@
-import { constrainRect, MIN_AREA_SIDE_DP } from '../areaLimits';
+import { constrainRect } from '../areaLimits';
 import { createRectFromEdges, normalizeRect, type Point, type Rect, type Size } from '../geometry';
 import type { EvidencePoint } from './evidencePoints';
-import { fitTail, getSidePosition, MISS_COST, type SideCosts, type Tail } from './margins';
+import { fitInterval, getRange, MISS_COST } from './margins';
 import { getMoments } from './moments';
 import { getRectArea } from './rectArea';
 
@@ -17,29 +17,11 @@ export interface FitContext {
     pointCount: number;
 }
 
-interface AxisTails {
-    lower: Tail;
-    upper: Tail;
-    range: number;
-}
-
 /** The outermost points of a held pointer's path are one excursion, so its tails start at the median instead. */
 function getTailSize(points: readonly EvidencePoint[]): number {
     const pathPointCount = points.filter(point => point.isOnPath).length;
     const tailSize = Math.max(TAIL_SIZE_FACTOR * Math.sqrt(points.length), pathPointCount / 2);
     return Math.min(Math.ceil(tailSize), points.length - 1);
-}
-
-function fitAxisTails(coordinates: number[], tailSize: number): AxisTails {
-    const descending = coordinates.sort((first, second) => second - first);
-    const upper = fitTail(descending, tailSize);
-    const lower = fitTail(descending.map(value => -value).reverse(), tailSize);
-    return { lower, upper, range: upper.outermost + lower.outermost };
-}
-
-function getInterval({ lower, upper }: AxisTails, costs: SideCosts): { start: number; end: number } {
-    const sideCosts = { ...costs, sideLength: Math.max(costs.sideLength, MIN_AREA_SIDE_DP) };
-    return { start: -getSidePosition(lower, sideCosts), end: getSidePosition(upper, sideCosts) };
 }
 
 /** Covers `points`, which extend mainly along x, with `stepCount` rectangles side by side on their regression line. */
@@ -52,18 +34,13 @@ function createStaircase(
     const { scatterXX, scatterXY } = getMoments(points);
     const slope = stepCount > 1 ? scatterXY / scatterXX : 0;
     const tailSize = getTailSize(points);
-    const alongTails = fitAxisTails(
-        points.map(point => point.x),
-        tailSize,
-    );
-    const acrossTails = fitAxisTails(
-        points.map(point => point.y - slope * point.x),
-        tailSize,
-    );
-    const stepDepth = (Math.abs(slope) * alongTails.range) / stepCount;
-    const across = getInterval(acrossTails, { pointValue, sideLength: alongTails.range, stepDepth });
-    const sideLength = across.end - across.start + 2 * stepDepth;
-    const along = getInterval(alongTails, { pointValue, sideLength, stepDepth: 0 });
+    const positions = points.map(point => point.x);
+    const residuals = points.map(point => point.y - slope * point.x);
+    const length = getRange(positions);
+    const stepDepth = (Math.abs(slope) * length) / stepCount;
+    const across = fitInterval(residuals, tailSize, { pointValue, sideLength: length, stepDepth });
+    const thickness = across.end - across.start + 2 * stepDepth;
+    const along = fitInterval(positions, tailSize, { pointValue, sideLength: thickness, stepDepth: 0 });
     const start = Math.max(along.start, 0);
     const stepLength = (Math.min(along.end, maxX) - start) / stepCount;
     return Array.from({ length: stepCount }, (_, index) => {

@@ -6,6 +6,8 @@ const INITIAL_CELL_SIZE_DP = 8;
 const CELL_GROWTH_FACTOR = 1.4;
 /** Merging takes cubic time in the number of initial clusters. */
 const MAX_INITIAL_CLUSTER_COUNT = 56;
+/** Favors one fault over two, because a sparse line has gaps by chance. It does not apply to single points. */
+const SPLIT_PENALTY = 2;
 const REASSIGNMENT_COUNT = 2;
 
 interface Merge {
@@ -34,7 +36,8 @@ function groupByCell(points: readonly EvidencePoint[], cellSize: number): Eviden
 
 function createMerge(first: Cluster, second: Cluster, screenArea: number): Merge {
     const merged = createCluster(combineMoments(first.moments, second.moments), screenArea);
-    return { first, second, merged, costChange: merged.cost - first.cost - second.cost };
+    const splitPenalty = first.moments.count > 1 && second.moments.count > 1 ? SPLIT_PENALTY : 0;
+    return { first, second, merged, costChange: merged.cost - first.cost - second.cost - splitPenalty };
 }
 
 /** Applies the cheapest merge until one cluster remains, and returns the stage with the lowest total cost. */

@@ -38,10 +38,8 @@ function chooseOutcome(contacts: readonly Contact[], grid: readonly Rect[], fitt
     if (contacts.length >= MIN_SCATTERED_CONTACT_COUNT && fitted.explainedShare < MIN_EXPLAINED_SHARE) {
         return 'scattered';
     }
-    if (
-        isGridUsable &&
-        !isFittedBetter(getContactShare(contacts, fitted.rects) - gridShare, gridArea - getUnionArea(fitted.rects))
-    ) {
+    const gainedContactShare = getContactShare(contacts, fitted.rects) - gridShare;
+    if (isGridUsable && !isFittedBetter(gainedContactShare, gridArea - getUnionArea(fitted.rects))) {
         return 'grid';
     }
     return fitted.rects.length > 0 ? 'fitted' : 'none';

@@ -10,6 +10,7 @@ import { MAX_SUGGESTION_COUNT, type SuggestedRect } from './suggestionTypes';
 
 /** The share of the screen that one more rectangle must save. */
 const RECT_COST = 0.003;
+const REFITTED_PAIR_COUNT = 2;
 
 export interface FittedSuggestions {
     rects: SuggestedRect[];
@@ -21,6 +22,17 @@ interface Fault {
     points: readonly EvidencePoint[];
     rects: Rect[];
     area: number;
+}
+
+interface FaultMerge {
+    first: Fault;
+    second: Fault;
+    merged: Fault;
+    addedArea: number;
+}
+
+function compareAddedArea(first: { addedArea: number }, second: { addedArea: number }): number {
+    return first.addedArea - second.addedArea;
 }
 
 function createFault(points: readonly EvidencePoint[], rectCount: number, context: FitContext): Fault {
@@ -37,16 +49,27 @@ function getBenefit(fault: Fault, context: FitContext): number {
     return (MISS_COST * fault.points.length) / context.pointCount - fault.area;
 }
 
-/** Merges faults that one rectangle covers as well as two, then merges or drops the cheapest until the list fits. */
-function reduceFaults(faults: Fault[], context: FitContext): Fault[] {
-    const [merge] = faults
+/** Refits the pairs whose common bounding box adds the least area, and returns the one that then adds the least. */
+function findCheapestMerge(faults: readonly Fault[], context: FitContext): FaultMerge | undefined {
+    return faults
         .flatMap((first, index) =>
             faults.slice(index + 1).map(second => {
                 const boundingRect = getRects([first, second]).reduce(getBoundingRect);
                 return { first, second, addedArea: getRectArea(boundingRect) - first.area - second.area };
             }),
         )
-        .sort((first, second) => first.addedArea - second.addedArea);
+        .sort(compareAddedArea)
+        .slice(0, REFITTED_PAIR_COUNT)
+        .map(({ first, second }) => {
+            const merged = createFault([...first.points, ...second.points], 1, context);
+            return { first, second, merged, addedArea: merged.area - first.area - second.area };
+        })
+        .sort(compareAddedArea)[0];
+}
+
+/** Merges faults that one rectangle covers as well as two, then merges or drops the cheapest until the list fits. */
+function reduceFaults(faults: Fault[], context: FitContext): Fault[] {
+    const merge = findCheapestMerge(faults, context);
     if (!merge || (merge.addedArea > RECT_COST && faults.length <= MAX_SUGGESTION_COUNT)) {
         return faults;
     }
@@ -60,8 +83,7 @@ function reduceFaults(faults: Fault[], context: FitContext): Fault[] {
         );
     }
     const otherFaults = faults.filter(fault => fault !== merge.first && fault !== merge.second);
-    const mergedFault = createFault([...merge.first.points, ...merge.second.points], 1, context);
-    return reduceFaults([...otherFaults, mergedFault], context);
+    return reduceFaults([...otherFaults, merge.merged], context);
 }
 
 /** Gives each unused rectangle to the fault whose area it reduces most. */

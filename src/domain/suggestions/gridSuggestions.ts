@@ -22,16 +22,22 @@ function getCellIndex(column: number, row: number): number {
 
 /** Returns the cells with at least MIN_CELL_DOWN_COUNT downs, by cell index. */
 function findQualifyingCells(contacts: readonly Contact[]): Map<number, Cell> {
-    const cells = new Map<number, Cell>();
+    const downCounts = new Uint32Array(COLUMN_COUNT * ROW_COUNT);
     for (const { start } of contacts) {
         if (start.action === 'down') {
             const column = Math.min(Math.floor(start.x * COLUMN_COUNT), COLUMN_COUNT - 1);
             const row = Math.min(Math.floor(start.y * ROW_COUNT), ROW_COUNT - 1);
             const index = getCellIndex(column, row);
-            cells.set(index, { column, row, downCount: (cells.get(index)?.downCount ?? 0) + 1 });
+            downCounts[index] = (downCounts[index] ?? 0) + 1;
         }
     }
-    return new Map([...cells].filter(([, cell]) => cell.downCount >= MIN_CELL_DOWN_COUNT));
+    const cells = new Map<number, Cell>();
+    downCounts.forEach((downCount, index) => {
+        if (downCount >= MIN_CELL_DOWN_COUNT) {
+            cells.set(index, { column: index % COLUMN_COUNT, row: Math.floor(index / COLUMN_COUNT), downCount });
+        }
+    });
+    return cells;
 }
 
 /** Removes from `cells` and returns those connected to `firstCell` across sides and corners. */
@@ -95,7 +101,6 @@ export function computeGridSuggestions(contacts: readonly Contact[], usableSize:
         rects.push(createPaddedRect(extractConnectedCells(cells, cell), usableSize));
     }
     return rects
-        .sort((first, second) => first.y - second.y || first.x - second.x)
         .reduce(insertMergedRect, [])
         .sort((first, second) => second.touchCount - first.touchCount)
         .slice(0, MAX_SUGGESTION_COUNT);

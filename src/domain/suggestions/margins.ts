@@ -1,20 +1,17 @@
+import { MIN_AREA_SIDE_DP } from '../areaLimits';
+
 /** The share of the screen that is worth blocking per share of ghost touches caught. */
-export const MISS_COST = 1.5;
+export const MISS_COST = 1.3;
 /** Pseudo-observations that keep the margin plausible when the points are few or identical. */
 const PRIOR_EXCESS_COUNT = 2;
 const PRIOR_EXCESS_DP = 2;
 
-/** The coordinates beyond one side of a cluster, with larger values further out. */
-export interface Tail {
-    threshold: number;
-    /** The number of points beyond `threshold`. */
-    count: number;
-    /** The sum of their distances from `threshold`. */
-    totalExcess: number;
-    outermost: number;
+interface Interval {
+    start: number;
+    end: number;
 }
 
-export interface SideCosts {
+interface SideCosts {
     /** The area in dp² that catching one point is worth. */
     pointValue: number;
     sideLength: number;
@@ -22,11 +19,8 @@ export interface SideCosts {
     stepDepth: number;
 }
 
-/** `coordinates` are in dp and in descending order; `count` is less than their number. */
-export function fitTail(coordinates: readonly number[], count: number): Tail {
-    const threshold = coordinates[count] ?? 0;
-    const totalExcess = coordinates.slice(0, count).reduce((total, value) => total + value - threshold, 0);
-    return { threshold, count, totalExcess, outermost: coordinates[0] ?? 0 };
+export function getRange(values: readonly number[]): number {
+    return Math.max(...values) - Math.min(...values);
 }
 
 /**
@@ -41,16 +35,27 @@ function getBreakEvenDistance(
 ): number {
     const shape = distanceCount + PRIOR_EXCESS_COUNT;
     const scale = totalDistance + PRIOR_EXCESS_COUNT * PRIOR_EXCESS_DP;
-    const benefitRatio = (expectedCount * pointValue) / (sideLength * (scale / shape + stepDepth));
+    const benefitRatio =
+        (expectedCount * pointValue) / (Math.max(sideLength, MIN_AREA_SIDE_DP) * (scale / shape + stepDepth));
     return scale * (benefitRatio ** (1 / (shape + 1)) - 1);
 }
 
 /**
- * Returns the coordinate of a rectangle's side: the further of two estimates. One assumes that the density decays
- * beyond the threshold. The other assumes that it is constant and ends about one gap beyond the outermost point.
+ * Returns the position of the side beyond the largest of `descending` (dp), as the further of two estimates. One
+ * assumes that the density decays as it does over the outermost `tailSize` points. The other assumes that it is
+ * constant and ends about one mean gap beyond the outermost point.
  */
-export function getSidePosition({ threshold, count, totalExcess, outermost }: Tail, costs: SideCosts): number {
-    const decayMargin = getBreakEvenDistance(totalExcess, count, count, costs);
-    const cutoffMargin = getBreakEvenDistance(outermost - threshold, count, 1, costs);
-    return Math.max(threshold + Math.max(decayMargin, 0), cutoffMargin > 0 ? outermost + cutoffMargin : threshold);
+function getSidePosition(descending: readonly number[], tailSize: number, costs: SideCosts): number {
+    const threshold = descending[tailSize] ?? 0;
+    const totalExcess = descending.slice(0, tailSize).reduce((total, value) => total + value - threshold, 0);
+    const decayPosition = threshold + Math.max(getBreakEvenDistance(totalExcess, tailSize, tailSize, costs), 0);
+    const cutoffMargin = getBreakEvenDistance(getRange(descending), descending.length - 1, 1, costs);
+    return cutoffMargin > 0 ? Math.max(decayPosition, (descending[0] ?? 0) + cutoffMargin) : decayPosition;
+}
+
+/** Returns the interval worth blocking around `coordinates` (dp). `tailSize` is less than their number. */
+export function fitInterval(coordinates: readonly number[], tailSize: number, costs: SideCosts): Interval {
+    const descending = [...coordinates].sort((first, second) => second - first);
+    const mirrored = descending.map(value => -value).reverse();
+    return { start: -getSidePosition(mirrored, tailSize, costs), end: getSidePosition(descending, tailSize, costs) };
 }
