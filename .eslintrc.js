@@ -48,7 +48,11 @@ module.exports = {
     root: true,
     extends: '@react-native',
     ignorePatterns: ['build/', 'android/', 'test-results/', '.ci/', '!.*.js'],
-    rules: { 'no-void': ['error', { allowAsStatement: true }] },
+    rules: {
+        'no-void': ['error', { allowAsStatement: true }],
+        // Paper takes icons as render props.
+        'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+    },
     overrides: [
         { files: ['*.mts'], parser: '@typescript-eslint/parser' },
         {

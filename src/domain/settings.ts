@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 import { BLOCKING_STATES } from './blockingStatus';
+import { clampNumber } from './geometry';
 import { FractionSchema } from './schemas';
 
 export const MIN_TINT_OPACITY = 0.1;
 export const MAX_TINT_OPACITY = 0.4;
+const TINT_STEP_PERCENT = 5;
 
 export const SettingsSchema = v.object({
     appearance: v.picklist(['invisible', 'tint', 'outline']),
@@ -47,4 +49,10 @@ export const DEFAULT_SETTINGS: Settings = {
 export function getServiceSettings(settings: Settings): ServiceSettings {
     const { floatingButton, notificationEnabled, startOnBoot, autoResumeSec } = settings;
     return { floatingButton, notificationEnabled, startOnBoot, autoResumeSec };
+}
+
+/** Steps in whole percent, so that repeated steps land exactly on the limits. */
+export function stepTintOpacity(tintOpacity: number, direction: -1 | 1): number {
+    const percent = Math.round(tintOpacity * 100) + direction * TINT_STEP_PERCENT;
+    return clampNumber(percent / 100, MIN_TINT_OPACITY, MAX_TINT_OPACITY);
 }

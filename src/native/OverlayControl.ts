@@ -6,17 +6,7 @@ import type { CaptureSample } from '../domain/detection/touchSample';
 import type { DisplayGeometry } from '../domain/displayGeometry';
 import type { Appearance, ServiceSettings } from '../domain/settings';
 
-/** The `code` property of a rejected call's error. */
-export type OverlayErrorCode =
-    | 'NO_PERMISSION'
-    | 'NO_ENABLED_AREAS'
-    | 'INVALID_TRANSITION'
-    | 'INVALID_ARGUMENT'
-    | 'WRITE_FAILED'
-    | 'SERVICE_START_REFUSED'
-    | 'SETTINGS_UNAVAILABLE'
-    | 'CAPTURE_UNAVAILABLE'
-    | 'CAPTURE_RUNNING';
+export type { OverlayErrorCode } from '../domain/errors';
 
 export type SystemSettingsPage = 'battery' | 'appInfo' | 'statusNotification';
 export type AddTileResult = 'added' | 'alreadyAdded' | 'declined' | 'unsupported';

@@ -1,3 +1,6 @@
+import * as v from 'valibot';
+import { CountSchema, FractionSchema } from '../schemas';
+
 export interface CaptureSample {
     /** Milliseconds since the capture started. */
     t: number;
@@ -12,3 +15,12 @@ export interface CaptureSample {
 export interface TouchSample extends CaptureSample {
     runId: string;
 }
+
+export const TouchSampleSchema: v.GenericSchema<TouchSample> = v.object({
+    runId: v.string(),
+    t: CountSchema,
+    x: FractionSchema,
+    y: FractionSchema,
+    action: v.picklist(['down', 'move', 'up']),
+    pointerId: CountSchema,
+});
