@@ -1,0 +1,20 @@
+/** Runs writes one at a time, in call order. All stores share one queue. */
+export class WriteQueue {
+    private tail: Promise<unknown> = Promise.resolve();
+    private isClosed = false;
+
+    /** Settles with the outcome of `write`. A rejection does not affect later writes. */
+    enqueueWrite(write: () => Promise<void>): Promise<void> {
+        const result = this.tail.then(() => (this.isClosed ? undefined : write()));
+        this.tail = Promise.allSettled([result]);
+        return result;
+    }
+
+    /** Drops every later write once `write` succeeds, so that none can bring deleted data back. */
+    enqueueFinalWrite(write: () => Promise<void>): Promise<void> {
+        return this.enqueueWrite(async () => {
+            await write();
+            this.isClosed = true;
+        });
+    }
+}
