@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Power from 'lucide-react-native/icons/power';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import type { ReactNode } from 'react';
+import { NoticeCard } from '../../components/NoticeCard';
+import type { AppNavigation } from '../../constants/routes';
+import { useServices } from '../../context/ServicesContext';
+import type { OffReason, PermissionKind } from '../../domain/blockingStatus';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
+import { useBlockingStatus, usePermission, useSetting, useStoreState } from '../../hooks/useStoreState';
+
+const OFF_REASON_TEXTS: Record<Exclude<OffReason, 'permissionLost'>, { title: string; message: string }> = {
+    crashed: { title: 'Blocking stopped', message: 'It ran into a problem twice, so it was turned off.' },
+    startRefused: { title: 'Blocking couldn’t start', message: 'Android didn’t let it start in the background.' },
+    restarted: { title: 'Off since the restart', message: '“Start after restart” was off in Settings.' },
+};
+
+interface Props {
+    onRequestPermission: (kind: PermissionKind) => Promise<void>;
+}
+
+/** Says why blocking is not working as the user expects, and offers the fix. The gravest reason is shown alone. */
+export function BlockingNotices({ onRequestPermission }: Props): ReactNode {
+    const navigation = useNavigation<AppNavigation>();
+    const { blockingStore, configurationStore } = useServices();
+    const { state, offReason } = useBlockingStatus();
+    const hasOverlayPermission = usePermission('overlay');
+    const hasNotificationPermission = usePermission('notifications');
+    const isNotificationEnabled = useSetting('notificationEnabled');
+    const isOtherPanel = useStoreState(configurationStore, configuration => configuration.isOtherPanel);
+    const reportError = useErrorReporter();
+
+    if (!hasOverlayPermission) {
+        return (
+            <NoticeCard
+                icon={ShieldAlert}
+                title="Permission needed"
+                message={
+                    offReason === 'permissionLost'
+                        ? 'Blocking stopped because display over other apps was turned off.'
+                        : 'Allow display over other apps to start blocking.'
+                }
+                action={{ label: 'Grant', onPress: () => onRequestPermission('overlay') }}
+            />
+        );
+    }
+    if (offReason !== null && offReason !== 'permissionLost') {
+        return (
+            <NoticeCard
+                icon={Power}
+                {...OFF_REASON_TEXTS[offReason]}
+                action={{ label: 'Turn on', onPress: () => blockingStore.requestState('active').catch(reportError) }}
+            />
+        );
+    }
+    if (isOtherPanel) {
+        return (
+            <NoticeCard
+                icon={TabletSmartphone}
+                title="Your areas are on the other screen"
+                message="Nothing is blocked on this one."
+                action={{ label: 'Help', variant: 'secondary', onPress: () => navigation.navigate('Help') }}
+            />
+        );
+    }
+    if (state !== 'off' && isNotificationEnabled && !hasNotificationPermission) {
+        return (
+            <NoticeCard
+                icon={BellOff}
+                title="Notifications are off"
+                message="Allow them to pause and resume from any app."
+                action={{ label: 'Allow', onPress: () => onRequestPermission('notifications') }}
+            />
+        );
+    }
+    return null;
+}
