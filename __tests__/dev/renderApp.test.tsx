@@ -10,7 +10,7 @@ jest.mock('../../App', () => ({
         require('react').useEffect(() => mockOnUnmount, []);
         return null;
     },
-}), {virtual:true});
+}));
 
 test('storage and the fake start with the same areas', async () => {
     const { fake } = await renderApp({ areas: [buildArea()] });
@@ -28,7 +28,7 @@ test('a fresh install has empty storage and no permissions', async () => {
 
 test('a restart discards what the app writes while unmounting', async () => {
     const { restartApp } = await renderApp({ areas: [buildArea()] });
-    mockOnUnmount.mockImplementationOnce(() => void AsyncStorage.setItem('areas', '[]'));
+    mockOnUnmount.mockImplementationOnce(() => AsyncStorage.setItem('areas', '[]'));
 
     await restartApp();
 

@@ -41,7 +41,7 @@ export class FakeDevice {
     ): { remove(): void } => {
         const subscription = { eventName, listener };
         this.subscriptions.add(subscription);
-        return { remove: () => void this.subscriptions.delete(subscription) };
+        return { remove: () => this.subscriptions.delete(subscription) };
     };
 
     getSnapshot(): DeviceState {

@@ -1,6 +1,7 @@
 import type { Metrics } from 'react-native-safe-area-context';
 import type { BlockedTouchCount } from '../../src/domain/blockedTouches/blockedTouchCount';
 import type { BlockingStatus, PermissionStatus } from '../../src/domain/blockingStatus';
+import { getEpochDay } from '../../src/domain/calendar';
 import { type DisplayGeometry, getDisplaySize } from '../../src/domain/displayGeometry';
 import type { Size } from '../../src/domain/geometry';
 import { type Appearance, DEFAULT_SETTINGS, getServiceSettings, type ServiceSettings } from '../../src/domain/settings';
@@ -90,8 +91,6 @@ export const FRESH_INSTALL_STATE: DeviceState = {
     addTileResult: 'added',
 };
 
-/** Returns the days since 1970-01-01 in the local time zone. */
 export function getCurrentEpochDay(): number {
-    const now = new Date();
-    return Date.UTC(now.getFullYear(), now.getMonth(), now.getDate()) / 86_400_000;
+    return getEpochDay(new Date());
 }

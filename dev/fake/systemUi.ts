@@ -1,6 +1,7 @@
 import { getEnabledAreas } from '../../src/domain/blockArea';
 import { getUsableRect } from '../../src/domain/displayGeometry';
 import { createRectFromEdges, EPSILON, getIntersectionArea, type Rect, scaleRect } from '../../src/domain/geometry';
+import { isSamePanel } from '../../src/domain/reprojection';
 import type { Appearance } from '../../src/domain/settings';
 import type { DeviceState } from './deviceState';
 
@@ -35,9 +36,9 @@ const ALERT_TITLES = {
 const BUTTON_SIZE_DP = 48;
 const BUTTON_CLEARANCE_DP = 24;
 
-/** Returns one window per enabled area, whatever the blocking state. */
-export function projectAreas({ mirror }: DeviceState): AreaWindow[] {
-    if (mirror === null) {
+/** Returns one window per enabled area, whatever the blocking state, or none on a panel of another aspect ratio. */
+export function projectAreas({ mirror, displayGeometry: currentGeometry }: DeviceState): AreaWindow[] {
+    if (mirror === null || !isSamePanel(mirror.displayGeometry, currentGeometry)) {
         return [];
     }
     const { appearance, tintOpacity, displayGeometry } = mirror;

@@ -65,6 +65,8 @@ export function Phone(): ReactElement {
                     Preview controls <ChevronDown size={14} />
                 </span>
             </button>
+            {/* Blocking is suspended while the editor is in front, and its hatched bar must stay visible. */}
+            {!fake.isSuspended && <div className="navigation-scrim" style={{ height: insets.bottom }} />}
             <nav className="navigation-bar system-bar" style={{ height: insets.bottom }} aria-label="System navigation">
                 <button onClick={pressBack}>
                     <ChevronLeft size={16} /> System back

@@ -23,13 +23,13 @@ export function Shade({ onClose }: { onClose: () => void }): ReactElement {
     const tileState = fake.getTileState();
     const notification = fake.getNotification();
 
-    function openApp(): void {
+    function showApp(): void {
         onClose();
         setForeground('app');
     }
 
     function tapAction(action: NotificationAction): void {
-        return action === 'Open' ? openApp() : fake.tapNotificationAction(action);
+        return action === 'Open' ? showApp() : fake.tapNotificationAction(action);
     }
 
     function renderControl(label: string, runControl: () => void, isEnabled = true): ReactElement {
@@ -72,7 +72,7 @@ export function Shade({ onClose }: { onClose: () => void }): ReactElement {
                     aria-label={`Tile: ${tileState}`}
                     data-state={tileState}
                     disabled={tileState === 'Unavailable'}
-                    onClick={() => fake.tapTile() !== null && openApp()}>
+                    onClick={() => fake.tapTile() !== null && showApp()}>
                     <Ghost size={20} /> <b>Stillglass</b> {tileState}
                 </button>
                 {notification === null ? (

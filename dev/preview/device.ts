@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { isSamePanel } from '../../src/domain/reprojection';
 import { createDisplayGeometry, getNavigationMode, type NavigationMode } from '../fake/deviceState';
 import { FakeOverlayControl, type SystemPage } from '../fakeOverlayControl';
 import type { Seed } from '../seed';
@@ -62,6 +63,17 @@ export function updateDisplay(mode: NavigationMode = getNavigationMode(fake.getS
     emitAppState();
 }
 
+/** Moves the stored areas and runs to a window of another shape, which the app would take for a foldable's other screen. */
+function adoptDisplay(): void {
+    const { mirror, displayGeometry } = fake.getSnapshot();
+    if (mirror !== null && !isSamePanel(mirror.displayGeometry, displayGeometry)) {
+        const runs: object[] = JSON.parse(localStorage.getItem('runs') ?? '[]');
+        localStorage.setItem('runs', JSON.stringify(runs.map(run => ({ ...run, displayGeometry }))));
+        localStorage.setItem('displayGeometry', JSON.stringify(displayGeometry));
+        fake.updateState({ mirror: { ...mirror, displayGeometry } });
+    }
+}
+
 export function rebootPhone(): void {
     fake.rebootDevice();
     window.location.hash = BOOT_HASH;
@@ -87,3 +99,4 @@ Object.assign(window, { fakeOverlayControl: fake });
 window.history.replaceState(null, '', window.location.pathname);
 window.addEventListener('resize', () => updateDisplay());
 updateDisplay();
+adoptDisplay();

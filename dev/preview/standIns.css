@@ -39,11 +39,17 @@
     font: 14px Inter-SemiBold;
 }
 
+.navigation-scrim {
+    position: fixed;
+    inset: auto 0 0;
+    backdrop-filter: blur(24px);
+}
+
 .navigation-bar {
     bottom: 0;
 
     button {
-        flex: 1;
+        flex: auto;
         font-size: 12px;
         white-space: nowrap;
     }
