@@ -21,8 +21,8 @@ Object.assign(globalThis, { REACT_NAVIGATION_DEVTOOLS: navigationContainers });
  * whether one consumed it. Paper and React Navigation do not subscribe to `BackHandler` in a browser.
  */
 export function dispatchBack(): boolean {
-    // The last row of buttons in an AppDialog starts with the one that dismisses it.
-    const buttonRow = [...document.querySelectorAll('[role="dialog"] button')].at(-1)?.parentElement;
+    // An AppDialog's scroll content ends with a row of buttons, the first of which dismisses it.
+    const buttonRow = [...document.querySelectorAll('[role="dialog"] > * > * > :last-child')].at(-1);
     if (buttonRow) {
         buttonRow.querySelector('button')?.click();
         return true;
