@@ -41,8 +41,11 @@ function createStaircase(
     const across = fitInterval(residuals, tailSize, { pointValue, sideLength: length, stepDepth });
     const thickness = across.end - across.start + 2 * stepDepth;
     const along = fitInterval(positions, tailSize, { pointValue, sideLength: thickness, stepDepth: 0 });
-    const start = Math.max(along.start, 0);
-    const stepLength = (Math.min(along.end, maxX) - start) / stepCount;
+    // A longer margin would produce an end step that contains no point.
+    const maxMargin = stepCount > 1 ? length / stepCount : Infinity;
+    const start = Math.max(along.start, Math.min(...positions) - maxMargin, 0);
+    const end = Math.min(along.end, Math.max(...positions) + maxMargin, maxX);
+    const stepLength = (end - start) / stepCount;
     return Array.from({ length: stepCount }, (_, index) => {
         const left = start + index * stepLength;
         const right = left + stepLength;

@@ -17,10 +17,10 @@ const MIN_SAVED_AREA = 0.05;
 /** Intersection over union of the regions that two lists cover. */
 const MIN_EQUIVALENT_OVERLAP = 0.8;
 
-type Outcome = Recommendation | 'scattered';
+type DetectionOutcome = Recommendation | 'scattered';
 
 interface Analysis extends Omit<SuggestionResult, 'recommended'> {
-    outcome: Outcome;
+    outcome: DetectionOutcome;
 }
 
 /** Both parameters are positive when the fitted list is ahead of the grid's. */
@@ -28,7 +28,11 @@ function isFittedBetter(gainedContactShare: number, savedArea: number): boolean 
     return gainedContactShare > 0 || savedArea + MISS_COST * gainedContactShare > MIN_SAVED_AREA;
 }
 
-function chooseOutcome(contacts: readonly Contact[], grid: readonly Rect[], fitted: FittedSuggestions): Outcome {
+function chooseOutcome(
+    contacts: readonly Contact[],
+    grid: readonly Rect[],
+    fitted: FittedSuggestions,
+): DetectionOutcome {
     const gridArea = getUnionArea(grid);
     const isGridUsable = grid.length > 0 && !exceedsMaxCoverage(gridArea);
     const gridShare = getContactShare(contacts, grid);

@@ -40,7 +40,11 @@ function findOpenContact(openContacts: readonly Contact[], sample: InputSample):
  * A 'move' or 'up' without `pointerId` continues the nearest open contact.
  */
 export function groupContacts(samples: readonly InputSample[]): Contact[] {
-    const orderedSamples = samples.filter(isInUsableRegion).sort((first, second) => first.t - second.t);
+    // The copies share one hidden class, which speeds up every later pass when the inputs do not.
+    const orderedSamples = samples
+        .map(({ t, x, y, action, pointerId }) => ({ t, x, y, action, pointerId }))
+        .filter(isInUsableRegion)
+        .sort((first, second) => first.t - second.t);
     const contacts: Contact[] = [];
     const openContacts: Contact[] = [];
     for (const sample of orderedSamples) {
@@ -60,8 +64,8 @@ export function groupContacts(samples: readonly InputSample[]): Contact[] {
             }
         }
     }
-    // A missing 'up' means that the pointer is still down only if the trace records 'up' samples at all.
-    if (orderedSamples.some(sample => sample.action === 'up')) {
+    // A missing 'up' means that the pointer is still down only in a trace where most contacts have one.
+    if (orderedSamples.filter(sample => sample.action === 'up').length > contacts.length / 2) {
         for (const contact of openContacts) {
             contact.endTime = orderedSamples[orderedSamples.length - 1]?.t ?? contact.endTime;
         }

@@ -1,5 +1,5 @@
 import { exceedsMaxCoverage } from '../areaLimits';
-import { getBoundingRect, getUnionArea, type Rect, type Size } from '../geometry';
+import { containsPoint, getBoundingRect, getUnionArea, type Point, type Rect, type Size } from '../geometry';
 import { coverCluster, type FitContext, getMaxRectCount } from './clusterCover';
 import { findClusters } from './clustering';
 import { type Contact, getUncontainedContacts } from './contacts';
@@ -115,12 +115,18 @@ function limitCoverage(faults: Fault[], context: FitContext): Fault[] {
     return keptFaults;
 }
 
-function countTouches(rects: readonly Rect[], contacts: readonly Contact[]): SuggestedRect[] {
+/** Counts each contact for the first rectangle that contains its start. A rectangle on a held path has at least 1. */
+function countTouches(
+    rects: readonly Rect[],
+    contacts: readonly Contact[],
+    pathPoints: readonly Point[],
+): SuggestedRect[] {
     let remainingContacts = contacts;
     return rects.map(rect => {
         const previousCount = remainingContacts.length;
         remainingContacts = getUncontainedContacts(remainingContacts, [rect]);
-        return { ...rect, touchCount: previousCount - remainingContacts.length };
+        const minimumCount = pathPoints.some(point => containsPoint(rect, point)) ? 1 : 0;
+        return { ...rect, touchCount: Math.max(previousCount - remainingContacts.length, minimumCount) };
     });
 }
 
@@ -131,8 +137,13 @@ export function computeFittedSuggestions(contacts: readonly Contact[], usableSiz
         .map(cluster => createFault(cluster, 1, context))
         .filter(fault => getBenefit(fault, context) > RECT_COST);
     const faults = limitCoverage(subdivideFaults(reduceFaults(candidates, context), context), context);
+    const pathPoints = points
+        .filter(point => point.isOnPath)
+        .map(({ x, y }) => ({ x: x / usableSize.width, y: y / usableSize.height }));
     return {
-        rects: countTouches(getRects(faults), contacts).sort((first, second) => second.touchCount - first.touchCount),
+        rects: countTouches(getRects(faults), contacts, pathPoints).sort(
+            (first, second) => second.touchCount - first.touchCount,
+        ),
         explainedShare: faults.reduce((total, fault) => total + fault.points.length / points.length, 0),
     };
 }

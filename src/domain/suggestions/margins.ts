@@ -1,7 +1,7 @@
 import { MIN_AREA_SIDE_DP } from '../areaLimits';
 
 /** The share of the screen that is worth blocking per share of ghost touches caught. */
-export const MISS_COST = 1.3;
+export const MISS_COST = 1.4;
 /** Pseudo-observations that keep the margin plausible when the points are few or identical. */
 const PRIOR_EXCESS_COUNT = 2;
 const PRIOR_EXCESS_DP = 2;

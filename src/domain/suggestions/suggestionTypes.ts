@@ -6,7 +6,7 @@ export type InputSample = Omit<CaptureSample, 'pointerId'> & { pointerId?: numbe
 
 /** In fractions of the usable region. */
 export interface SuggestedRect extends Rect {
-    /** The number of contacts behind this rectangle. No contact counts for two rectangles of one list. */
+    /** The number of contacts behind this rectangle; 0 for a step that bridges a gap in a sparse diagonal line. */
     touchCount: number;
 }
 
