@@ -1,0 +1,18 @@
+import { getDefaultAreaName, getPositionName } from '../../src/domain/areaNames';
+
+const RIGHT_STRIP = { x: 0.9, y: 0.1, width: 0.1, height: 0.8 };
+
+test.each([
+    [RIGHT_STRIP, 'Right edge'],
+    [{ x: 0, y: 0, width: 1, height: 0.05 }, 'Top edge'],
+    [{ x: 0, y: 0.45, width: 1, height: 0.1 }, 'Middle row'],
+    [{ x: 0.15, y: 0, width: 0.1, height: 1 }, 'Left column'],
+    [{ x: 0.1, y: 0.75, width: 0.25, height: 0.12 }, 'Bottom left'],
+    [{ x: 0.4, y: 0.4, width: 0.2, height: 0.2 }, 'Center'],
+])('%j is named %s', (rect, expectedName) => {
+    expect(getPositionName(rect)).toBe(expectedName);
+});
+
+test('a default name that exists gets the first free number', () => {
+    expect(getDefaultAreaName(RIGHT_STRIP, [{ name: 'Right edge' }, { name: 'Right edge 2' }])).toBe('Right edge 3');
+});
