@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StatusBar, useColorScheme } from 'react-native';
-import { PaperProvider, ThemeProvider as PaperThemeOverride } from 'react-native-paper';
+import { PaperProvider, ThemeProvider as PaperThemeOverride, useTheme } from 'react-native-paper';
 import type { Settings } from '../domain/settings';
 import { createPaperTheme } from './createPaperTheme';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palette';
@@ -23,13 +23,15 @@ interface Props {
 }
 
 export function ThemeProvider({ preference, children }: Props): ReactNode {
+    // Paper's default theme. Importing MD3LightTheme instead would add every Paper component to the bundle.
+    const baseTheme = useTheme();
     const systemScheme = useColorScheme();
     const [isMotionReduced, setIsMotionReduced] = useState(false);
     const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
     const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
     const paperTheme = useMemo(
-        () => ({ ...createPaperTheme(palette, isDark), animation: { scale: isMotionReduced ? 0 : 1 } }),
-        [isDark, isMotionReduced, palette],
+        () => ({ ...createPaperTheme(baseTheme, palette, isDark), animation: { scale: isMotionReduced ? 0 : 1 } }),
+        [baseTheme, isDark, isMotionReduced, palette],
     );
 
     useEffect(() => {

@@ -1,14 +1,14 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 import { applyOpacity, FIXED_COLORS, type Palette } from './palette';
 import { FONT_FAMILIES } from './typography';
 
 const PAPER_FONTS = configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal' } });
 
-export function createPaperTheme(palette: Palette, isDark: boolean): MD3Theme {
-    const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+export function createPaperTheme(baseTheme: MD3Theme, palette: Palette, isDark: boolean): MD3Theme {
     const { card } = palette;
     return {
         ...baseTheme,
+        dark: isDark,
         // Paper multiplies this by 5 for buttons and by 7 for dialogs, which gives the control and card radii.
         roundness: 2,
         fonts: PAPER_FONTS,
