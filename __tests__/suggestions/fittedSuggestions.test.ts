@@ -40,6 +40,19 @@ test('covers a diagonal crack without gaps on less than half of its bounding box
     expect(getUnionArea(fitted)).toBeLessThan(0.25);
 });
 
+test('covers a crack and a spot inside its bounding box separately', () => {
+    const points = [...createLinePoints(50, { x: 60, y: 200 }, { x: 360, y: 600 }), ...repeatPoint(10, 300, 280)];
+    const fitted = computeFitted(createTaps(points));
+    expect(findMissedPoints(fitted, points)).toEqual([]);
+    expect(getUnionArea(fitted)).toBeLessThan(0.2);
+});
+
+test('covers a long crack that has a minority of the touches', () => {
+    const crack = createLinePoints(90, { x: 0, y: 100 }, { x: 360, y: 700 });
+    const fitted = computeFitted(createTaps([...crack, ...repeatPoint(210, 280, 50)]));
+    expect(findMissedPoints(fitted, crack)).toEqual([]);
+});
+
 test('gives each of several faults a rectangle, ordered by touch count', () => {
     const row = createLinePoints(20, { x: 0, y: 700 }, { x: 360, y: 700 });
     const fitted = computeFitted(createTaps([...repeatPoint(5, 300, 100), ...createUniformPoints(30, SPOT), ...row]));

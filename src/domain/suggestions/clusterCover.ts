@@ -67,7 +67,7 @@ function transposeRect(rect: Rect): Rect {
 export function getMaxRectCount(points: readonly Point[]): number {
     const { scatterXX, scatterXY, scatterYY } = getMoments(points);
     const isDiagonal = scatterXY ** 2 > MIN_DIAGONAL_CORRELATION * scatterXX * scatterYY;
-    return isDiagonal ? Math.floor(points.length / MIN_STEP_POINT_COUNT) : 1;
+    return isDiagonal ? Math.max(Math.floor(points.length / MIN_STEP_POINT_COUNT), 1) : 1;
 }
 
 /** Returns `rectCount` valid rectangles, in fractions, for the fault behind `points` (dp, at least two). */

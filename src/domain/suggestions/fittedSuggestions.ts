@@ -1,5 +1,5 @@
 import { exceedsMaxCoverage } from '../areaLimits';
-import { containsPoint, getBoundingRect, getUnionArea, type Point, type Rect, type Size } from '../geometry';
+import { containsPoint, getBoundingRect, getUnionArea, scaleRect, type Point, type Rect, type Size } from '../geometry';
 import { coverCluster, type FitContext, getMaxRectCount } from './clusterCover';
 import { findClusters } from './clustering';
 import { type Contact, getUncontainedContacts } from './contacts';
@@ -11,6 +11,7 @@ import { MAX_SUGGESTION_COUNT, type SuggestedRect } from './suggestionTypes';
 /** The share of the screen that one more rectangle must save. */
 const RECT_COST = 0.003;
 const REFITTED_PAIR_COUNT = 2;
+const CANDIDATE_RECT_COUNT = 4;
 
 export interface FittedSuggestions {
     rects: SuggestedRect[];
@@ -21,32 +22,40 @@ export interface FittedSuggestions {
 interface Fault {
     points: readonly EvidencePoint[];
     rects: Rect[];
-    area: number;
+    /** The share of the screen under `rects`, plus the value of the `points` outside them. */
+    cost: number;
 }
 
 interface FaultMerge {
     first: Fault;
     second: Fault;
     merged: Fault;
-    addedArea: number;
+    addedCost: number;
 }
 
-function compareAddedArea(first: { addedArea: number }, second: { addedArea: number }): number {
-    return first.addedArea - second.addedArea;
+function compareAddedCost(first: { addedCost: number }, second: { addedCost: number }): number {
+    return first.addedCost - second.addedCost;
 }
 
 function createFault(points: readonly EvidencePoint[], rectCount: number, context: FitContext): Fault {
     const rects = coverCluster(points, rectCount, context);
-    return { points, rects, area: getUnionArea(rects) };
+    const scaledRects = rects.map(rect => scaleRect(rect, context.usableSize));
+    const missedPoints = points.filter(point => !scaledRects.some(rect => containsPoint(rect, point)));
+    return { points, rects, cost: getUnionArea(rects) + (MISS_COST * missedPoints.length) / context.pointCount };
+}
+
+/** A diagonal line is compared with other faults as a staircase, because its bounding box is mostly empty. */
+function createCandidateFault(points: readonly EvidencePoint[], context: FitContext): Fault {
+    return createFault(points, Math.min(getMaxRectCount(points), CANDIDATE_RECT_COUNT), context);
 }
 
 function getRects(faults: readonly Fault[]): Rect[] {
     return faults.flatMap(fault => fault.rects);
 }
 
-/** Returns the value of the touches that `fault` catches less the area that it blocks. */
+/** Returns how much cheaper covering `fault` is than missing all of its points. */
 function getBenefit(fault: Fault, context: FitContext): number {
-    return (MISS_COST * fault.points.length) / context.pointCount - fault.area;
+    return (MISS_COST * fault.points.length) / context.pointCount - fault.cost;
 }
 
 /** Refits the pairs whose common bounding box adds the least area, and returns the one that then adds the least. */
@@ -55,28 +64,28 @@ function findCheapestMerge(faults: readonly Fault[], context: FitContext): Fault
         .flatMap((first, index) =>
             faults.slice(index + 1).map(second => {
                 const boundingRect = getRects([first, second]).reduce(getBoundingRect);
-                return { first, second, addedArea: getRectArea(boundingRect) - first.area - second.area };
+                return { first, second, addedCost: getRectArea(boundingRect) - first.cost - second.cost };
             }),
         )
-        .sort(compareAddedArea)
+        .sort(compareAddedCost)
         .slice(0, REFITTED_PAIR_COUNT)
         .map(({ first, second }) => {
-            const merged = createFault([...first.points, ...second.points], 1, context);
-            return { first, second, merged, addedArea: merged.area - first.area - second.area };
+            const merged = createCandidateFault([...first.points, ...second.points], context);
+            return { first, second, merged, addedCost: merged.cost - first.cost - second.cost };
         })
-        .sort(compareAddedArea)[0];
+        .sort(compareAddedCost)[0];
 }
 
-/** Merges faults that one rectangle covers as well as two, then merges or drops the cheapest until the list fits. */
+/** Merges faults that cost no more together than apart, then merges or drops the cheapest until the list fits. */
 function reduceFaults(faults: Fault[], context: FitContext): Fault[] {
     const merge = findCheapestMerge(faults, context);
-    if (!merge || (merge.addedArea > RECT_COST && faults.length <= MAX_SUGGESTION_COUNT)) {
+    if (!merge || (merge.addedCost > RECT_COST && faults.length <= MAX_SUGGESTION_COUNT)) {
         return faults;
     }
     const weakestFault = faults.reduce((weakest, fault) =>
         getBenefit(fault, context) < getBenefit(weakest, context) ? fault : weakest,
     );
-    if (merge.addedArea > getBenefit(weakestFault, context)) {
+    if (merge.addedCost > getBenefit(weakestFault, context)) {
         return reduceFaults(
             faults.filter(fault => fault !== weakestFault),
             context,
@@ -86,24 +95,23 @@ function reduceFaults(faults: Fault[], context: FitContext): Fault[] {
     return reduceFaults([...otherFaults, merge.merged], context);
 }
 
-/** Gives each unused rectangle to the fault whose area it reduces most. */
-function subdivideFaults(faults: Fault[], context: FitContext): Fault[] {
-    if (getRects(faults).length >= MAX_SUGGESTION_COUNT) {
-        return faults;
+function getTotalCost(faults: readonly Fault[]): number {
+    return faults.reduce((total, fault) => total + fault.cost + RECT_COST * fault.rects.length, 0);
+}
+
+/** Tries every distribution of MAX_SUGGESTION_COUNT rectangles among `faults`, and returns the cheapest. */
+function allocateRects(faults: readonly Fault[], context: FitContext): Fault[] {
+    const spareCount = MAX_SUGGESTION_COUNT - faults.length;
+    let allocations: Fault[][] = [[]];
+    for (const { points } of faults) {
+        const maxRectCount = Math.min(getMaxRectCount(points), spareCount + 1);
+        const variants = Array.from({ length: maxRectCount }, (_, index) => createFault(points, index + 1, context));
+        allocations = allocations
+            .flatMap(allocation => variants.map(variant => [...allocation, variant]))
+            .filter(allocation => getRects(allocation).length <= MAX_SUGGESTION_COUNT);
     }
-    const [best] = faults
-        .filter(fault => fault.rects.length < getMaxRectCount(fault.points))
-        .map(fault => {
-            const subdivided = createFault(fault.points, fault.rects.length + 1, context);
-            return { fault, subdivided, savedArea: fault.area - subdivided.area };
-        })
-        .sort((first, second) => second.savedArea - first.savedArea);
-    if (!best || best.savedArea < RECT_COST) {
-        return faults;
-    }
-    return subdivideFaults(
-        faults.map(fault => (fault === best.fault ? best.subdivided : fault)),
-        context,
+    return allocations.reduce((cheapest, allocation) =>
+        getTotalCost(allocation) < getTotalCost(cheapest) ? allocation : cheapest,
     );
 }
 
@@ -134,9 +142,9 @@ export function computeFittedSuggestions(contacts: readonly Contact[], usableSiz
     const points = getEvidencePoints(contacts, usableSize);
     const context = { usableSize, pointCount: points.length };
     const candidates = findClusters(points, getRectArea(usableSize))
-        .map(cluster => createFault(cluster, 1, context))
+        .map(cluster => createCandidateFault(cluster, context))
         .filter(fault => getBenefit(fault, context) > RECT_COST);
-    const faults = limitCoverage(subdivideFaults(reduceFaults(candidates, context), context), context);
+    const faults = limitCoverage(allocateRects(reduceFaults(candidates, context), context), context);
     const pathPoints = points
         .filter(point => point.isOnPath)
         .map(({ x, y }) => ({ x: x / usableSize.width, y: y / usableSize.height }));
