@@ -46,13 +46,15 @@ export async function loadServices(overlayControl: OverlayControl, relaunchApp: 
     }
 
     const writeQueue = new WriteQueue();
+    const runStore = new RunStore(writeQueue, runs.value);
+    void runStore.cleanUpStorage();
     return {
         overlayControl,
         deviceInfo,
         writeQueue,
         configurationStore: new ConfigurationStore(overlayControl, writeQueue, layout, settings.value, geometry),
         blockingStore: new BlockingStore(overlayControl, blockingSnapshot),
-        runStore: new RunStore({ runs: runs.value }),
+        runStore,
         noticeStore,
         relaunchApp,
     };

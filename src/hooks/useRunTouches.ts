@@ -1,31 +1,21 @@
-import { useEffect, useState } from 'react';
-import { useServices } from '../context/ServicesContext';
+import { useMemo } from 'react';
 import type { DetectionRun } from '../domain/detection/detectionRun';
+import { projectTouches } from '../domain/detection/projectTouches';
 import type { Point } from '../domain/geometry';
-import { createPointProjection, isSamePanel } from '../domain/reprojection';
-import { useErrorReporter } from './useErrorReporter';
+import { isSamePanel } from '../domain/reprojection';
+import { useRunResult } from './useRunResult';
 import { useDisplayGeometry } from './useStoreState';
 
-const NO_TOUCHES: readonly Point[] = [];
-
-/** Returns the recorded positions of `run` in fractions of `useDisplayGeometry()`; empty while they load. */
+/**
+ * Returns the recorded positions of `run` in fractions of `useDisplayGeometry()`. The list is empty while they load,
+ * when they cannot be read, and for a run on another panel.
+ */
 export function useRunTouches(run: DetectionRun | undefined): readonly Point[] {
-    const { runStore } = useServices();
     const geometry = useDisplayGeometry();
-    const reportError = useErrorReporter();
-    const [touches, setTouches] = useState(NO_TOUCHES);
-
-    useEffect(() => {
-        if (run === undefined || !isSamePanel(run.displayGeometry, geometry)) {
-            setTouches(NO_TOUCHES);
-            return;
-        }
-        const projectPoint = createPointProjection(run.displayGeometry, geometry);
-        runStore
-            .loadSamples(run.id)
-            .then(samples => setTouches(samples.filter(sample => sample.action !== 'up').map(projectPoint)))
-            .catch(reportError);
-    }, [geometry, reportError, run, runStore]);
-
-    return touches;
+    const samples = useRunResult(run).result?.samples;
+    return useMemo(
+        () =>
+            run && samples && isSamePanel(run.displayGeometry, geometry) ? projectTouches(run, samples, geometry) : [],
+        [geometry, run, samples],
+    );
 }

@@ -71,3 +71,11 @@ export async function assertSupportedSchemaVersion(): Promise<void> {
 export function clearStorage(): Promise<void> {
     return AsyncStorage.clear();
 }
+
+export function listKeys(): Promise<string[]> {
+    return AsyncStorage.getAllKeys();
+}
+
+export function removeKeys(keys: string[]): Promise<void> {
+    return AsyncStorage.removeMany(keys);
+}

@@ -35,28 +35,35 @@ export function createGridPath(usableRect: Rect, spacing: number): string {
     return path;
 }
 
+/** A point that stands for `weight` touches. */
+export interface WeightedPoint extends Point {
+    weight?: number;
+}
+
 /**
- * Returns a path with a dot, drawn by its round line caps, for each cell of `cellSize` that holds at least
- * `minTouchCount` of `touches`. `touches` are fractions of `usableRect`.
+ * Merges `points` (fractions of `size`) into one point per square cell of `cellSize`. Each result keeps the position
+ * of its cell's first point, so that no grid pattern shows, and has the summed weight.
  */
-export function createDotPath(
-    touches: readonly Point[],
-    usableRect: Rect,
-    cellSize: number,
-    minTouchCount: number,
-): string {
-    const columnCount = Math.ceil(usableRect.width / cellSize) + 1;
-    const touchCountsByCell = new Map<number, number>();
-    let path = '';
-    for (const touch of touches) {
-        const x = touch.x * usableRect.width;
-        const y = touch.y * usableRect.height;
-        const cellIndex = Math.floor(y / cellSize) * columnCount + Math.floor(x / cellSize);
-        const touchCount = (touchCountsByCell.get(cellIndex) ?? 0) + 1;
-        touchCountsByCell.set(cellIndex, touchCount);
-        if (touchCount === minTouchCount) {
-            path += `M${Math.round((usableRect.x + x) * 10) / 10} ${Math.round((usableRect.y + y) * 10) / 10}h.1`;
+export function mergePoints(points: readonly WeightedPoint[], size: Size, cellSize: number): Required<WeightedPoint>[] {
+    const columnCount = size.width / cellSize;
+    const rowCount = size.height / cellSize;
+    const rowStride = Math.ceil(columnCount) + 1;
+    const pointsByCell = new Map<number, Required<WeightedPoint>>();
+    for (const { x, y, weight = 1 } of points) {
+        const cellIndex = Math.floor(y * rowCount) * rowStride + Math.floor(x * columnCount);
+        const mergedPoint = pointsByCell.get(cellIndex);
+        if (mergedPoint === undefined) {
+            pointsByCell.set(cellIndex, { x, y, weight });
+        } else {
+            mergedPoint.weight += weight;
         }
     }
-    return path;
+    return [...pointsByCell.values()];
+}
+
+/** Returns a path with a dot, drawn by its round line caps, at each of `points` (fractions of `usableRect`). */
+export function createDotPath(points: readonly Point[], { x, y, width, height }: Rect): string {
+    return points
+        .map(point => `M${Math.round((x + point.x * width) * 2) / 2} ${Math.round((y + point.y * height) * 2) / 2}h.1`)
+        .join('');
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { CountSchema, FractionSchema } from '../schemas';
+
+const SAMPLE_ACTIONS = ['down', 'move', 'up'] as const;
 
 export interface CaptureSample {
     /** Milliseconds since the capture started. */
@@ -7,7 +8,7 @@ export interface CaptureSample {
     /** `x` and `y` are fractions of the usable region. */
     x: number;
     y: number;
-    action: 'down' | 'move' | 'up';
+    action: (typeof SAMPLE_ACTIONS)[number];
     /** Unique among the pointers that are down; Android reuses it after the 'up'. */
     pointerId: number;
 }
@@ -16,11 +17,23 @@ export interface TouchSample extends CaptureSample {
     runId: string;
 }
 
-export const TouchSampleSchema: v.GenericSchema<TouchSample> = v.object({
-    runId: v.string(),
-    t: CountSchema,
-    x: FractionSchema,
-    y: FractionSchema,
-    action: v.picklist(['down', 'move', 'up']),
-    pointerId: CountSchema,
+function isFraction(value: number): boolean {
+    return typeof value === 'number' && value >= 0 && value <= 1;
+}
+
+export function isValidSample({ t, x, y, action, pointerId }: CaptureSample): boolean {
+    return (
+        isFraction(x) &&
+        isFraction(y) &&
+        Number.isFinite(t) &&
+        t >= 0 &&
+        Number.isInteger(pointerId) &&
+        SAMPLE_ACTIONS.includes(action)
+    );
+}
+
+/** One predicate rather than `v.object`, whose per-field pipes dominate the time to open a run without a JIT. */
+export const TouchSampleSchema = v.custom<TouchSample>(input => {
+    const sample = input as TouchSample | null;
+    return typeof sample?.runId === 'string' && isValidSample(sample);
 });

@@ -1,0 +1,89 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { Card } from '../../components/Card';
+import { IconSquare } from '../../components/IconSquare';
+import { MessageCard } from '../../components/MessageCard';
+import { Page } from '../../components/Page';
+import type { ScreenProps } from '../../constants/routes';
+import type { DetectionRun } from '../../domain/detection/detectionRun';
+import { describeRun } from '../../domain/detection/runLabels';
+import { useRunResult } from '../../hooks/useRunResult';
+import { useRuns } from '../../hooks/useStoreState';
+import { usePalette } from '../../theme/ThemeProvider';
+import { EmptyResult } from './EmptyResult';
+import { ResultAdvice } from './ResultAdvice';
+import { ResultNotices } from './ResultNotices';
+import { TouchResult } from './TouchResult';
+
+function getTitle(run: DetectionRun): string {
+    if (run.status === 'cancelled') {
+        return 'Run cancelled';
+    }
+    return run.touchCount > 0 ? 'Ghost touches found' : 'Run finished';
+}
+
+export function DetectionResultScreen({ navigation, route }: ScreenProps<'DetectionResult'>): ReactNode {
+    const palette = usePalette();
+    const run = useRuns().find(({ id }) => id === route.params.runId);
+    const { result, hasFailed, reloadResult } = useRunResult(run);
+    const warningIcon = <IconSquare icon={TriangleAlert} tone="warning" size={56} />;
+    const newRunButton = <ActionButton label="Start a new run" onPress={() => navigation.popTo('DetectionSetup')} />;
+
+    function renderContent(): ReactNode {
+        if (run === undefined) {
+            return (
+                <MessageCard
+                    illustration={warningIcon}
+                    title="This run was removed"
+                    message="Newer runs have replaced it.">
+                    {newRunButton}
+                </MessageCard>
+            );
+        }
+        if (result === undefined) {
+            return hasFailed ? (
+                <MessageCard
+                    illustration={warningIcon}
+                    title="Couldn’t open this run"
+                    message="Your areas are not affected.">
+                    <ActionButton icon={RotateCcw} label="Try again" onPress={reloadResult} />
+                </MessageCard>
+            ) : (
+                <Card>
+                    <ActivityIndicator aria-label="Loading the run" color={palette.accent} />
+                </Card>
+            );
+        }
+        if (run.touchCount === 0) {
+            return (
+                <>
+                    <ResultAdvice run={run} />
+                    <EmptyResult run={run} />
+                </>
+            );
+        }
+        return result.samples.length > 0 ? (
+            <TouchResult run={run} result={result} />
+        ) : (
+            <MessageCard
+                illustration={warningIcon}
+                title="This run’s touches couldn’t be read"
+                message="The saved recording is damaged. Your areas are not affected.">
+                {newRunButton}
+            </MessageCard>
+        );
+    }
+
+    return (
+        <Page
+            title={run ? getTitle(run) : 'Earlier run'}
+            subtitle={run && describeRun(run, new Date())}
+            onBack={navigation.goBack}>
+            {run && result && <ResultNotices run={run} result={result} />}
+            {renderContent()}
+        </Page>
+    );
+}

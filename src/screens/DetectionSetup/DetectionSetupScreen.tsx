@@ -1,0 +1,77 @@
+import Play from 'lucide-react-native/icons/play';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import type { ReactNode } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { Card } from '../../components/Card';
+import { NoticeCard } from '../../components/NoticeCard';
+import { NumberedSteps } from '../../components/NumberedSteps';
+import { Page } from '../../components/Page';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useCompactLayout } from '../../components/useCompactLayout';
+import type { ScreenProps } from '../../constants/routes';
+import { useServices } from '../../context/ServicesContext';
+import { CAPTURE_DURATIONS_SEC } from '../../domain/detection/detectionRun';
+import { formatCaptureDuration } from '../../domain/detection/runLabels';
+import { usePermissionRequest } from '../../hooks/usePermissionRequest';
+import { usePermission, useStoreState } from '../../hooks/useStoreState';
+import { EarlierRuns } from './EarlierRuns';
+import { RestingPhone } from './RestingPhone';
+
+const DEFAULT_DURATION_SEC = 300;
+const DURATION_SEGMENTS = CAPTURE_DURATIONS_SEC.map(value => ({ value, label: formatCaptureDuration(value) }));
+const INSTRUCTIONS = [
+    'Plug in if it happens while charging.',
+    'Place the phone flat and don’t touch it.',
+    'The screen dims and records every touch.',
+    'To stop early, hold two fingers for 3 seconds.',
+];
+
+export function DetectionSetupScreen({ navigation, route }: ScreenProps<'DetectionSetup'>): ReactNode {
+    const durationSec = route.params?.durationSec ?? DEFAULT_DURATION_SEC;
+    const hasPermission = usePermission('overlay');
+    const isOtherPanel = useStoreState(useServices().configurationStore, state => state.isOtherPanel);
+    const isCompact = useCompactLayout();
+    const { requestPermission, guidanceDialog } = usePermissionRequest();
+
+    return (
+        <Page title="Find ghost touches" subtitle="See where the screen taps by itself" onBack={navigation.goBack}>
+            {!hasPermission && (
+                <NoticeCard
+                    icon={ShieldAlert}
+                    title="Permission needed"
+                    message="Allow display over other apps to start a run."
+                    action={{ label: 'Grant', onPress: () => requestPermission('overlay') }}
+                />
+            )}
+            {isOtherPanel && (
+                <NoticeCard
+                    icon={TabletSmartphone}
+                    title="Your areas are on the other screen"
+                    message="Switch to that screen to start a run. To check this one instead, delete those areas first."
+                />
+            )}
+            <Card>
+                <RestingPhone height={isCompact ? 72 : 120} />
+                <NumberedSteps steps={INSTRUCTIONS} />
+            </Card>
+            <Section title="Duration">
+                <SegmentedControl
+                    label="Duration"
+                    segments={DURATION_SEGMENTS}
+                    selectedValue={durationSec}
+                    onSelect={value => navigation.setParams({ durationSec: value })}
+                />
+            </Section>
+            <ActionButton
+                icon={Play}
+                label="Start"
+                isDisabled={!hasPermission || isOtherPanel}
+                onPress={() => navigation.navigate('Capture', { durationSec })}
+            />
+            <EarlierRuns onOpenRun={runId => navigation.navigate('DetectionResult', { runId })} />
+            {guidanceDialog}
+        </Page>
+    );
+}
