@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type GestureTouchEvent, useManualGesture } from 'react-native-gesture-handler';
 import type { Point } from '../domain/geometry';
 
-/** `x` and `y` are dp from the surface's top left corner. */
+/** `x` and `y` are dp from the top left corner of the surface, or of the window with `usesWindowCoordinates`. */
 export interface Pointer extends Point {
     id: number;
 }
@@ -14,11 +14,9 @@ interface Props {
     onPointerUp: (pointer: Pointer) => void;
     /** The system took the pointer away, for example for a Back swipe. */
     onPointerCancel: (pointer: Pointer) => void;
+    /** For a surface that moves with the pointer. */
+    usesWindowCoordinates?: boolean;
     testID: string;
-}
-
-function forwardTouches(listener: (pointer: Pointer) => void): (event: GestureTouchEvent) => void {
-    return event => event.changedTouches.forEach(({ id, x, y }) => listener({ id, x, y }));
 }
 
 /**
@@ -30,8 +28,16 @@ export function PointerSurface({
     onPointerMove,
     onPointerUp,
     onPointerCancel,
+    usesWindowCoordinates,
     testID,
 }: Props): ReactNode {
+    function forwardTouches(listener: (pointer: Pointer) => void): (event: GestureTouchEvent) => void {
+        return event =>
+            event.changedTouches.forEach(({ id, x, y, absoluteX, absoluteY }) =>
+                listener(usesWindowCoordinates ? { id, x: absoluteX, y: absoluteY } : { id, x, y }),
+            );
+    }
+
     const gesture = useManualGesture({
         testID,
         onTouchesDown: forwardTouches(onPointerDown),
