@@ -47,7 +47,7 @@ function createLayerOverride([directory, allowedDirectories]) {
 module.exports = {
     root: true,
     extends: '@react-native',
-    ignorePatterns: ['build/', 'android/', 'test-results/', '.ci/', '!.*.js'],
+    ignorePatterns: ['build/', '/android/', 'test-results/', '.ci/', '!.*.js'],
     rules: {
         'no-void': ['error', { allowAsStatement: true }],
         // Paper takes icons as render props.
