@@ -87,6 +87,7 @@ export class CaptureSession extends ObservableStore<CaptureProgress> {
         for (const point of hold.points) {
             this.recorder.removeOpenContact({ x: (point.x - x) / width, y: (point.y - y) / height });
         }
+        this.stopGesture.clearPointers();
         return this.stopCapture();
     }
 

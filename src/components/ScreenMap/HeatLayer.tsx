@@ -9,8 +9,8 @@ import { createDotPath, mergePoints } from './mapPaths';
  * applies to the cells with at least `minWeight` touches, and its `widths` are multiples of the dot size.
  */
 const GLOW_LEVELS = [
-    { minWeight: 1, opacity: 0.022, widths: [9, 7.8, 6.7, 5.7, 4.8, 3.9, 3] },
-    { minWeight: 3, opacity: 0.055, widths: [7, 5.8, 4.7, 3.7] },
+    { minWeight: 1, opacity: 0.028, widths: [9, 7.8, 6.7, 5.7, 4.8, 3.9, 3] },
+    { minWeight: 3, opacity: 0.06, widths: [7, 5.8, 4.7, 3.7] },
     { minWeight: 7, opacity: 0.09, widths: [5.4, 4.2, 3] },
 ];
 /** In multiples of the dot size. */

@@ -51,6 +51,11 @@ export class StopGestureDetector {
         this.pointers.delete(pointerId);
     }
 
+    /** Forgets the held pointers, so that a completed hold is found only once. */
+    clearPointers(): void {
+        this.pointers.clear();
+    }
+
     /** Returns the oldest hold, which is complete `STOP_HOLD_DURATION_MS` after its `startedAtMs`. */
     findHold(): StopHold | null {
         const pair = [...this.pointers.values()]

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { getUsableRect } from '../displayGeometry';
-import { EPSILON } from '../geometry';
+import { containsPoint, EPSILON } from '../geometry';
 import { CountSchema, FractionSchema } from '../schemas';
-import { computeSuggestions, doListsDifferMaterially } from '../suggestions/computeSuggestions';
+import { computeSuggestions, doListsDifferMaterially, type SuggestedRect } from '../suggestions/computeSuggestions';
 import type { DetectionRun } from './detectionRun';
-import type { TouchSample } from './touchSample';
+import { getDowns, type TouchSample } from './touchSample';
 
 export const SUGGESTION_METHODS = ['grid', 'fitted'] as const;
 
@@ -35,8 +35,17 @@ export type Suggestion = v.InferOutput<typeof SuggestionSchema>;
 
 export type SuggestionDecision = Pick<Suggestion, 'accepted' | 'areaId'>;
 
-export function countContacts(samples: readonly TouchSample[]): number {
-    return samples.filter(sample => sample.action === 'down').length;
+/** The grid counts only the touches of its qualifying cells, but the user compares a count with the dots inside. */
+function recountTouches(rects: readonly SuggestedRect[], downs: readonly TouchSample[]): SuggestedRect[] {
+    let remainingDowns = downs;
+    return rects
+        .map(rect => {
+            const previousCount = remainingDowns.length;
+            remainingDowns = remainingDowns.filter(down => !containsPoint(rect, down));
+            // A rectangle on the path of a drifting contact contains no 'down'.
+            return { ...rect, touchCount: Math.max(previousCount - remainingDowns.length, 1) };
+        })
+        .sort((first, second) => second.touchCount - first.touchCount);
 }
 
 /**
@@ -52,12 +61,13 @@ export function createSuggestions(run: DetectionRun, samples: readonly TouchSamp
     const methods: SuggestionMethod[] = doListsDifferMaterially(lists.grid, lists.fitted)
         ? [recommended, alternative]
         : [recommended];
-    const thinningRatio = run.touchCount / Math.max(countContacts(samples), 1);
+    const downs = getDowns(samples);
+    const thinningRatio = run.touchCount / Math.max(downs.length, 1);
     return methods.flatMap(method =>
-        lists[method].map(({ touchCount, ...rect }) => ({
+        recountTouches(lists[method], downs).map(rect => ({
             runId: run.id,
             ...rect,
-            touchCount: Math.round(touchCount * thinningRatio),
+            touchCount: Math.round(rect.touchCount * thinningRatio),
             accepted: null,
             method,
         })),

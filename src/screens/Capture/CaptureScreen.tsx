@@ -8,8 +8,8 @@ import { getDisplaySize } from '../../domain/displayGeometry';
 import { useCaptureSession } from '../../hooks/useCaptureSession';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useDisplayGeometry, useStoreState } from '../../hooks/useStoreState';
-import { MAX_CONTROL_FONT_SCALE, SPACE } from '../../theme/metrics';
-import { DARK_PALETTE, FIXED_COLORS } from '../../theme/palette';
+import { MAX_CONTROL_FONT_SCALE, RADII, SPACE } from '../../theme/metrics';
+import { applyOpacity, DARK_PALETTE, FIXED_COLORS } from '../../theme/palette';
 import { PaletteContext, useReducedMotion } from '../../theme/ThemeProvider';
 import { CountdownDial } from './CountdownDial';
 import { LatestTouchRing } from './LatestTouchRing';
@@ -49,7 +49,9 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                         height={getDisplaySize(geometry).height}
                         touches={recentTouches}
                     />
-                    {latestTouch && !isMotionReduced && <LatestTouchRing touch={latestTouch} geometry={geometry} />}
+                    {latestTouch && !isMotionReduced && (
+                        <LatestTouchRing key={touchCount} touch={latestTouch} geometry={geometry} />
+                    )}
                 </View>
                 <View style={[styles.layer, styles.content]}>
                     <CountdownDial
@@ -84,5 +86,13 @@ const styles = StyleSheet.create({
     screen: { backgroundColor: FIXED_COLORS.black, flex: 1, overflow: 'hidden' },
     layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
     content: { alignItems: 'center', gap: SPACE.xxl, justifyContent: 'center', padding: SPACE.lg },
-    instructions: { alignItems: 'center', gap: SPACE.xs, minHeight: 64 },
+    // The translucent background keeps the text legible over the dots.
+    instructions: {
+        alignItems: 'center',
+        backgroundColor: applyOpacity(FIXED_COLORS.black, 0.7),
+        borderRadius: RADII.card,
+        gap: SPACE.xs,
+        minHeight: 80,
+        padding: SPACE.sm,
+    },
 });

@@ -7,14 +7,13 @@ import { usePalette } from '../../theme/ThemeProvider';
 const RADIUS = 26;
 const DURATION_MS = 900;
 
-/** A ring that grows and fades at `touch` (fractions of the usable region) each time it changes. */
+/** A ring that grows and fades at `touch` (fractions of the usable region) once, when it mounts. */
 export function LatestTouchRing({ touch, geometry }: { touch: Point; geometry: DisplayGeometry }): ReactNode {
     const palette = usePalette();
     const [progress] = useState(() => new Animated.Value(0));
     const { x, y, width, height } = getUsableRect(geometry);
 
     useEffect(() => {
-        progress.setValue(0);
         const animation = Animated.timing(progress, {
             toValue: 1,
             duration: DURATION_MS,
@@ -23,7 +22,7 @@ export function LatestTouchRing({ touch, geometry }: { touch: Point; geometry: D
         });
         animation.start();
         return () => animation.stop();
-    }, [progress, touch]);
+    }, [progress]);
 
     const ringStyle = {
         borderColor: palette.touch,

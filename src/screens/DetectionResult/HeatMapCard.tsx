@@ -66,7 +66,7 @@ export function HeatMapCard({ run, samples, list }: Props): ReactNode {
         ...items.map(item => `Suggestion ${item.number}: ${describeRect(item.suggestion, getUsableRect(geometry))}.`),
     ].join(' ');
     // A foldable's inner panel is nearly square, and at full height it would leave no room for the figures.
-    const mapHeight = Math.min(280, ((isCompact ? 104 : 132) * geometry.heightPx) / geometry.widthPx);
+    const mapHeight = Math.min(264, ((isCompact ? 104 : 132) * geometry.heightPx) / geometry.widthPx);
     return (
         <Card style={styles.card}>
             <ScreenMap

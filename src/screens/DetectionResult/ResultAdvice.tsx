@@ -17,7 +17,7 @@ function formatRate(rate: number): string {
 function getChargerTexts(run: DetectionRun, effect: ChargerComparison | null): { title: string; description: string } {
     if (effect !== null) {
         const rates = `${formatRate(effect.chargingRate)} touches a minute, against ${formatRate(effect.batteryRate)} on battery`;
-        return { title: 'Much worse while charging', description: `${rates}. Try another charger and cable first.` };
+        return { title: 'Much worse while charging', description: `${rates}. Try another charger.` };
     }
     return {
         title: 'Check the charger first',

@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { NoticeCard } from '../../components/NoticeCard';

@@ -8,7 +8,7 @@ import { Section } from '../../components/Section';
 import type { AppNavigation } from '../../constants/routes';
 import type { RunResult } from '../../context/RunStore';
 import type { DetectionRun } from '../../domain/detection/detectionRun';
-import { countContacts } from '../../domain/detection/suggestion';
+import { getDowns } from '../../domain/detection/touchSample';
 import { getUsableRect } from '../../domain/displayGeometry';
 import { areTouchesScattered } from '../../domain/suggestions/computeSuggestions';
 import { HeatMapCard } from './HeatMapCard';
@@ -22,7 +22,7 @@ export function TouchResult({ run, result }: { run: DetectionRun; result: RunRes
     const navigation = useNavigation<AppNavigation>();
     const list = useSuggestionList(run, result);
     const hasSuggestions = result.suggestions.length > 0;
-    const isCountEstimated = useMemo(() => countContacts(samples) < run.touchCount, [run, samples]);
+    const isCountEstimated = useMemo(() => getDowns(samples).length < run.touchCount, [run, samples]);
     const isScattered = useMemo(
         () => !hasSuggestions && areTouchesScattered(samples, getUsableRect(run.displayGeometry)),
         [hasSuggestions, run, samples],
@@ -42,7 +42,7 @@ export function TouchResult({ run, result }: { run: DetectionRun; result: RunRes
     }
     return (
         <>
-            {advice}
+            {isScattered && advice}
             {heatMap}
             <Section title="No area to suggest">
                 <Card>
@@ -59,6 +59,7 @@ export function TouchResult({ run, result }: { run: DetectionRun; result: RunRes
                     />
                 </Card>
             </Section>
+            {!isScattered && advice}
         </>
     );
 }

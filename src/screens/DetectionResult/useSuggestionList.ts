@@ -6,6 +6,7 @@ import type { BlockArea } from '../../domain/blockArea';
 import type { DetectionRun } from '../../domain/detection/detectionRun';
 import { type Suggestion, SUGGESTION_METHODS, type SuggestionMethod } from '../../domain/detection/suggestion';
 import { getSuggestionStatus, type SuggestionStatus } from '../../domain/detection/suggestionStatus';
+import { getDowns } from '../../domain/detection/touchSample';
 import type { DisplayGeometry } from '../../domain/displayGeometry';
 import { containsPoint, getUnionArea } from '../../domain/geometry';
 import { isSamePanel, reprojectRects } from '../../domain/reprojection';
@@ -47,7 +48,7 @@ export interface SuggestionList {
 }
 
 function summarizeMethods({ samples, suggestions }: Pick<RunResult, 'samples' | 'suggestions'>): MethodSummary[] {
-    const downs = samples.filter(sample => sample.action === 'down');
+    const downs = getDowns(samples);
     return SUGGESTION_METHODS.flatMap(method => {
         const rects = suggestions.filter(suggestion => suggestion.method === method);
         const containedCount = downs.filter(down => rects.some(rect => containsPoint(rect, down))).length;

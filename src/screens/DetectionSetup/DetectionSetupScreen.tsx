@@ -24,8 +24,8 @@ const DURATION_SEGMENTS = CAPTURE_DURATIONS_SEC.map(value => ({ value, label: fo
 const INSTRUCTIONS = [
     'Plug in if it happens while charging.',
     'Place the phone flat and don’t touch it.',
-    'The screen dims and records every touch.',
-    'To stop early, hold two fingers for 3 seconds.',
+    'The screen dims and records touches.',
+    'To stop, hold two fingers for 3 seconds.',
 ];
 
 export function DetectionSetupScreen({ navigation, route }: ScreenProps<'DetectionSetup'>): ReactNode {
@@ -53,7 +53,7 @@ export function DetectionSetupScreen({ navigation, route }: ScreenProps<'Detecti
                 />
             )}
             <Card>
-                <RestingPhone height={isCompact ? 72 : 120} />
+                <RestingPhone height={isCompact ? 72 : 112} />
                 <NumberedSteps steps={INSTRUCTIONS} />
             </Card>
             <Section title="Duration">
