@@ -10,7 +10,9 @@ export function useSuspension(): void {
     const navigation = useNavigation();
     const reportError = useErrorReporter();
     const setSuspended = useCallback(
-        (isSuspended: boolean) => void overlayControl.setSuspended(isSuspended).catch(reportError),
+        (isSuspended: boolean) => {
+            overlayControl.setSuspended(isSuspended).catch(reportError);
+        },
         [overlayControl, reportError],
     );
 

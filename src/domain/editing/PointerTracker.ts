@@ -1,12 +1,12 @@
 import type { Point } from '../geometry';
 import { getDistance } from './handles';
 
-export const TOUCH_SLOP_DP = 8;
-export const LONG_PRESS_DELAY_MS = 500;
+const TOUCH_SLOP_DP = 8;
+const LONG_PRESS_DELAY_MS = 500;
 /** A pointer that stays within the slop of its origin for this long is a fault, and is ignored until it lifts. */
-export const STUCK_TIMEOUT_MS = 4000;
+const STUCK_TIMEOUT_MS = 4000;
 /** A drag that rests for this long may be a stuck pointer, so another pointer may replace it. */
-export const STALL_TIMEOUT_MS = 2000;
+const STALL_TIMEOUT_MS = 2000;
 
 type Timer = ReturnType<typeof setTimeout>;
 

@@ -40,7 +40,10 @@ export function getSelectedArea({ areas, selectedAreaId }: Draft): DraftArea | u
 /** Selects the edited area. An edit without effect adds no undo entry, and neither does one with `isRepeat`. */
 export function editDraft(draft: Draft, edit: AreaEdit, isRepeat = false): Draft {
     const areas = applyEdit(draft.areas, edit);
-    if (areSameAreas(areas, draft.areas)) {
+    // Confirming an automatic name keeps its text but fixes it.
+    const fixesName =
+        edit.type === 'rename' && draft.areas.some(area => area.id === edit.areaId && area.hasAutomaticName);
+    if (!fixesName && areSameAreas(areas, draft.areas)) {
         return draft;
     }
     const revision = { areas, geometry: draft.geometry, selectedAreaId: edit.type === 'delete' ? null : edit.areaId };

@@ -2,7 +2,7 @@ import { MIN_AREA_SIDE_DP } from '../areaLimits';
 import { clampNumber, EPSILON, normalizeRect, type Point, type Rect, scaleRect, type Size } from '../geometry';
 import type { DragTarget, Side } from './handles';
 
-export const SNAP_DISTANCE_DP = 10;
+const SNAP_DISTANCE_DP = 10;
 
 type Interval = [start: number, length: number];
 

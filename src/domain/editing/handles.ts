@@ -17,7 +17,7 @@ export const HANDLES: readonly Handle[] = SIDES.flatMap(y => SIDES.map(x => ({ x
     ({ x, y }) => x !== 0 || y !== 0,
 );
 
-const MIN_FRAME_SIDE_DP = 64;
+const MIN_FRAME_SIDE_DP = 48;
 const FRAME_EDGE_INSET_DP = 8;
 const HANDLE_HIT_RADIUS_DP = 24;
 

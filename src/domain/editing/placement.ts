@@ -1,5 +1,14 @@
-import { clampNumber, getIntersectionArea, type Point, type Rect, scaleRect, type Size } from '../geometry';
-import { getDistance } from './handles';
+import {
+    clampNumber,
+    getBoundingRect,
+    getIntersectionArea,
+    type Point,
+    type Rect,
+    scaleRect,
+    type Size,
+} from '../geometry';
+import { getDistance, getHandleFrame } from './handles';
+import { getLabelPlacement, HANDLE_CLEARANCE_DP, LABEL_HEIGHT_DP } from './labelPlacement';
 
 /** Covering 1 dp² of `rect` costs as much as moving `weight` dp from the preferred position. */
 export interface Obstacle {
@@ -8,28 +17,32 @@ export interface Obstacle {
 }
 
 const AREA_WEIGHT = 2;
-/** The margin holds an area's handles and its label. */
-const AREA_MARGIN = { weight: 0.1, horizontalDp: 16, verticalDp: 44 };
+const HANDLE_WEIGHT = 0.5;
+const LABEL = { weight: 0.5, widthDp: 168 };
 const TOUCH_CELL = { weight: 8, sideDp: 16 };
 const SEARCH_STEP_DP = 16;
 
-/** `areas` are fractions of `region`. */
+function inflateRect({ x, y, width, height }: Rect, margin: number): Rect {
+    return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
+/** Returns each area, its handles and its label, whether or not it is selected. `areas` are fractions of `region`. */
 export function createAreaObstacles(areas: readonly Rect[], region: Rect): Obstacle[] {
-    const { weight, horizontalDp, verticalDp } = AREA_MARGIN;
-    return areas.flatMap(area => {
-        const { x, y, width, height } = scaleRect(area, region);
-        const rect = { x: region.x + x, y: region.y + y, width, height };
-        const marginRect = {
-            x: rect.x - horizontalDp,
-            y: rect.y - verticalDp,
-            width: width + 2 * horizontalDp,
-            height: height + 2 * verticalDp,
-        };
+    const obstacles = areas.flatMap(area => {
+        const rect = scaleRect(area, region);
+        const bounds = getBoundingRect(rect, getHandleFrame(rect, region));
+        const { top, isRightAligned } = getLabelPlacement(bounds, region, HANDLE_CLEARANCE_DP);
+        const labelX = isRightAligned ? bounds.x + bounds.width - LABEL.widthDp : bounds.x;
         return [
             { rect, weight: AREA_WEIGHT },
-            { rect: marginRect, weight },
+            { rect: inflateRect(bounds, HANDLE_CLEARANCE_DP), weight: HANDLE_WEIGHT },
+            { rect: { x: labelX, y: top, width: LABEL.widthDp, height: LABEL_HEIGHT_DP }, weight: LABEL.weight },
         ];
     });
+    return obstacles.map(({ rect, weight }) => ({
+        rect: { ...rect, x: region.x + rect.x, y: region.y + rect.y },
+        weight,
+    }));
 }
 
 /** Returns one obstacle for each grid cell that holds any of `touches`, which are fractions of `region`. */

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { getLabelPlacement, HANDLE_CLEARANCE_DP, LABEL_HEIGHT_DP } from '../../domain/editing/labelPlacement';
 import type { Rect, Size } from '../../domain/geometry';
 import { MAX_CONTROL_FONT_SCALE, RADII, SPACE } from '../../theme/metrics';
 import type { ColorRole } from '../../theme/palette';
 import { usePalette } from '../../theme/ThemeProvider';
 
-const LABEL_HEIGHT = 24;
 const MIN_PLAIN_LABEL_WIDTH = 72;
 
 interface Props {
@@ -19,21 +19,11 @@ interface Props {
     highlight: ColorRole | null;
 }
 
-/** Above the area if there is room, else below it, else inside its lower end. */
-function getLabelTop({ y, height }: Rect, regionSize: Size, gap: number): number {
-    if (y >= LABEL_HEIGHT + gap) {
-        return y - LABEL_HEIGHT - gap;
-    }
-    const bottom = y + height;
-    return bottom + gap + LABEL_HEIGHT <= regionSize.height ? bottom + gap : bottom - LABEL_HEIGHT - 2 * SPACE.xxl;
-}
-
-/** The label starts at the area's side that is nearer to a screen edge and extends toward the middle. */
 export function AreaLabel({ bounds, regionSize, name, detail, highlight }: Props): ReactNode {
     const palette = usePalette();
     const rightDistance = regionSize.width - bounds.x - bounds.width;
-    const isRightAligned = rightDistance < bounds.x;
-    const top = getLabelTop(bounds, regionSize, highlight === null ? SPACE.xs : SPACE.md);
+    const gap = highlight === null ? SPACE.xs : HANDLE_CLEARANCE_DP;
+    const { top, isRightAligned } = getLabelPlacement(bounds, regionSize, gap);
     const placement = isRightAligned
         ? [styles.rightAligned, { top, right: Math.max(rightDistance, SPACE.xs) }]
         : { top, left: Math.max(bounds.x, SPACE.xs) };
@@ -52,7 +42,7 @@ export function AreaLabel({ bounds, regionSize, name, detail, highlight }: Props
                 <AppText {...textProps} style={styles.name}>
                     {name}
                 </AppText>
-                {detail !== null && <AppText {...textProps}>{` · ${detail}`}</AppText>}
+                {detail !== null && <AppText {...textProps}>{`· ${detail}`}</AppText>}
             </View>
         </View>
     );
@@ -67,7 +57,8 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         flexDirection: 'row',
         flexShrink: 1,
-        minHeight: LABEL_HEIGHT,
+        gap: SPACE.xs,
+        minHeight: LABEL_HEIGHT_DP,
         paddingHorizontal: SPACE.sm - 1,
     },
     name: { flexShrink: 1 },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Rect as SvgRect } from 'react-native-svg';
 import { getHandleCenter, HANDLES } from '../../domain/editing/handles';
-import { getBoundingRect, type Rect } from '../../domain/geometry';
+import { EPSILON, getBoundingRect, type Rect } from '../../domain/geometry';
 import { FIXED_COLORS } from '../../theme/palette';
 
 const CORNER_HANDLE_RADIUS = 7;
@@ -22,7 +22,8 @@ export function AreaShape({ rect, handleFrame, color, isDashed }: Props): ReactN
     const bounds = getBoundingRect(rect, handleFrame ?? rect);
     const left = bounds.x - CANVAS_PADDING;
     const top = bounds.y - CANVAS_PADDING;
-    const isFrameLarger = handleFrame !== null && (handleFrame.width > rect.width || handleFrame.height > rect.height);
+    const isFrameLarger =
+        handleFrame !== null && Math.max(handleFrame.width - rect.width, handleFrame.height - rect.height) > EPSILON;
     return (
         <View aria-hidden style={[styles.shape, { left, top }]}>
             <Svg width={bounds.width + 2 * CANVAS_PADDING} height={bounds.height + 2 * CANVAS_PADDING}>

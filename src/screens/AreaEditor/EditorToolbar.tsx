@@ -77,7 +77,10 @@ export function EditorToolbar({ store, layout, placement, onSave, onDiscard }: P
 
     return (
         <ToolbarPressContext value={placement.postponeRelocation}>
-            <ToolbarFrame {...{ layout, placement, isHidden, opensUpward }} hasSection={section !== null}>
+            <ToolbarFrame
+                {...{ layout, placement, isHidden, opensUpward }}
+                hasSection={section !== null}
+                revealedArea={section === 'adjust' ? selectedArea : undefined}>
                 {opensUpward && sectionContent}
                 <View style={[styles.row, styles.header, { borderColor: palette.border }]}>
                     <TextButton label="Discard" isDisabled={isSaving} onPress={onDiscard} />

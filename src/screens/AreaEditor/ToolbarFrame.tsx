@@ -2,8 +2,9 @@ import { type ReactNode, useRef, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { clampPosition } from '../../domain/editing/placement';
 import type { GestureListener } from '../../domain/editing/PointerTracker';
-import { clampNumber, containsPoint, type Point } from '../../domain/geometry';
+import { clampNumber, containsPoint, type Point, type Rect, scaleRect } from '../../domain/geometry';
 import { FLOATING_SHADOW, RADII, SPACE } from '../../theme/metrics';
+import { applyOpacity, TINT_OPACITY } from '../../theme/palette';
 import { usePalette } from '../../theme/ThemeProvider';
 import { TrackedSurface } from './TrackedSurface';
 import type { MapLayout } from './useMapLayout';
@@ -18,13 +19,16 @@ interface Props {
     /** An open section extends the toolbar downward, or upward with `opensUpward`. */
     hasSection: boolean;
     opensUpward: boolean;
+    /** An area that stays visible through the panel, in fractions of the usable region. */
+    revealedArea: Rect | undefined;
     children: ReactNode;
 }
 
 /** The floating panel. A drag on any part that is not a button moves it, and a tap on its grip sends it across. */
-export function ToolbarFrame({ layout, placement, isHidden, hasSection, opensUpward, children }: Props): ReactNode {
+export function ToolbarFrame(props: Props): ReactNode {
+    const { layout, placement, isHidden, hasSection, opensUpward, revealedArea, children } = props;
     const palette = usePalette();
-    const { panelBounds: bounds, windowHeight } = layout;
+    const { panelBounds: bounds, region, windowHeight } = layout;
     const { rect, pinToolbar, setHeight } = placement;
     const [measuredHeight, setMeasuredHeight] = useState(rect.height);
     const [draggedPosition, setDraggedPosition] = useState<Point | null>(null);
@@ -36,6 +40,7 @@ export function ToolbarFrame({ layout, placement, isHidden, hasSection, opensUpw
     const maxY = bounds.y + bounds.height - rect.height - (opensUpward ? 0 : sectionHeight);
     const { x, y: requestedY } = draggedPosition ?? rect;
     const y = clampNumber(requestedY, minY, Math.max(minY, maxY));
+    const top = opensUpward ? y - sectionHeight : y;
 
     function moveToOtherEnd(): void {
         pinToolbar({ x, y: opensUpward ? bounds.y : bounds.y + bounds.height - rect.height });
@@ -54,8 +59,7 @@ export function ToolbarFrame({ layout, placement, isHidden, hasSection, opensUpw
         },
         onDragCancel: () => setDraggedPosition(null),
         onTap(point) {
-            const gripY = opensUpward ? y - sectionHeight : y;
-            if (containsPoint({ ...GRIP_SIZE, x: x + (rect.width - GRIP_SIZE.width) / 2, y: gripY }, point)) {
+            if (containsPoint({ ...GRIP_SIZE, x: x + (rect.width - GRIP_SIZE.width) / 2, y: top }, point)) {
                 moveToOtherEnd();
             }
         },
@@ -66,6 +70,17 @@ export function ToolbarFrame({ layout, placement, isHidden, hasSection, opensUpw
         if (!hasSection) {
             setHeight(nativeEvent.layout.height);
         }
+    }
+
+    function renderRevealedArea(area: Rect): ReactNode {
+        const { x: areaX, y: areaY, width, height } = scaleRect(area, region);
+        const areaBounds = { left: region.x + areaX - x, top: region.y + areaY - top, width, height };
+        const colors = { backgroundColor: applyOpacity(palette.accent, TINT_OPACITY), borderColor: palette.accent };
+        return (
+            <View style={styles.clip}>
+                <View style={[styles.revealedArea, areaBounds, colors]} />
+            </View>
+        );
     }
 
     return (
@@ -91,6 +106,7 @@ export function ToolbarFrame({ layout, placement, isHidden, hasSection, opensUpw
             </View>
             <TrackedSurface usesWindowCoordinates listener={listener} testID="toolbar-surface" />
             {children}
+            {revealedArea && renderRevealedArea(revealedArea)}
         </View>
     );
 }
@@ -103,7 +119,10 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACE.sm,
         position: 'absolute',
     },
-    hidden: { opacity: 0, pointerEvents: 'none' },
+    // Unlike `display: 'none'`, this keeps the layout, and with it the measured height.
+    hidden: { opacity: 0, pointerEvents: 'none', transform: [{ scale: 0 }] },
+    clip: { ...StyleSheet.absoluteFill, borderRadius: RADII.panel, overflow: 'hidden', pointerEvents: 'none' },
+    revealedArea: { borderWidth: 1, margin: -1, opacity: 0.55, position: 'absolute' },
     grip: { ...GRIP_SIZE, alignItems: 'center', alignSelf: 'center', justifyContent: 'center' },
     gripBar: { borderRadius: 2, height: 4, width: 36 },
 });

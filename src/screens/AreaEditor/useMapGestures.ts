@@ -85,7 +85,7 @@ export function useMapGestures(store: EditorStore, { region, scale, usableSize }
         onLongPressStart(point) {
             const area = findArea(point);
             const isAtFault = stuckPoints.current.some(stuckPoint => getDistance(stuckPoint, point) <= STUCK_RADIUS_DP);
-            if (area === undefined || isAtFault) {
+            if (area === undefined || isAtFault || burstDetector.recordTap(area.id, Date.now())) {
                 return false;
             }
             store.setMenu({ areaId: area.id, anchor: point });

@@ -2,11 +2,10 @@ import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useSta
 import { clampPosition, findClearPosition, type Obstacle } from '../../domain/editing/placement';
 import { clampNumber, type Point, type Rect } from '../../domain/geometry';
 import { useStoreState } from '../../hooks/useStoreState';
-import { SPACE } from '../../theme/metrics';
 import type { EditorStore } from './EditorStore';
 
 /** After a button press the toolbar stays for this long, since another press is likely to follow. */
-export const RELOCATION_DELAY_MS = 2500;
+const RELOCATION_DELAY_MS = 2500;
 
 const MIN_WIDTH = 264;
 const MAX_WIDTH = 320;
@@ -30,7 +29,7 @@ export function useToolbarPlacement(store: EditorStore, bounds: Rect, obstacles:
     const isDragging = useStoreState(store, state => state.drag !== null);
     const width = clampNumber(bounds.width - SIDE_CLEARANCE, MIN_WIDTH, MAX_WIDTH);
     const [height, setHeight] = useState(ESTIMATED_HEIGHT);
-    const [position, setPosition] = useState({ x: bounds.x + (bounds.width - width) / 2, y: bounds.y + SPACE.md });
+    const [position, setPosition] = useState({ x: bounds.x + (bounds.width - width) / 2, y: bounds.y });
     const [isPinned, setIsPinned] = useState(false);
     const [pressCount, setPressCount] = useState(0);
     const wasButtonPressed = useRef(false);
