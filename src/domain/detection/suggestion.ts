@@ -62,7 +62,7 @@ export function createSuggestions(run: DetectionRun, samples: readonly TouchSamp
         ? [recommended, alternative]
         : [recommended];
     const downs = getDowns(samples);
-    const thinningRatio = run.touchCount / Math.max(downs.length, 1);
+    const thinningRatio = Math.max(run.touchCount / Math.max(downs.length, 1), 1);
     return methods.flatMap(method =>
         recountTouches(lists[method], downs).map(rect => ({
             runId: run.id,

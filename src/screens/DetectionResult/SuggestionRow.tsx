@@ -16,9 +16,11 @@ interface Props {
     actions: SuggestionActions;
     canAccept: boolean;
     isCountEstimated: boolean;
+    /** The only suggestion's Accept is the screen's main action. */
+    isOnlyItem: boolean;
 }
 
-function renderControls({ item, actions, canAccept }: Props): ReactNode {
+function renderControls({ item, actions, canAccept, isOnlyItem }: Props): ReactNode {
     const { name, status } = item;
     switch (status.kind) {
         case 'accepted':
@@ -52,7 +54,7 @@ function renderControls({ item, actions, canAccept }: Props): ReactNode {
                     />
                     <ActionButton
                         isSmall
-                        variant="secondary"
+                        variant={isOnlyItem ? 'primary' : 'secondary'}
                         label="Accept"
                         accessibilityLabel={`Accept ${name}`}
                         isDisabled={!canAccept}

@@ -67,6 +67,7 @@ export function SuggestionSection({ run, list, isCountEstimated, children }: Pro
                             actions={actions}
                             canAccept={canAccept}
                             isCountEstimated={isCountEstimated}
+                            isOnlyItem={items.length === 1}
                         />
                     ))}
                 </RowGroup>

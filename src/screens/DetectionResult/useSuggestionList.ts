@@ -6,10 +6,10 @@ import type { BlockArea } from '../../domain/blockArea';
 import type { DetectionRun } from '../../domain/detection/detectionRun';
 import { type Suggestion, SUGGESTION_METHODS, type SuggestionMethod } from '../../domain/detection/suggestion';
 import { getSuggestionStatus, type SuggestionStatus } from '../../domain/detection/suggestionStatus';
-import { getDowns } from '../../domain/detection/touchSample';
 import type { DisplayGeometry } from '../../domain/displayGeometry';
-import { containsPoint, getUnionArea } from '../../domain/geometry';
+import { getUnionArea } from '../../domain/geometry';
 import { isSamePanel, reprojectRects } from '../../domain/reprojection';
+import { getContainedShare } from '../../domain/suggestions/computeSuggestions';
 import { useStoreState } from '../../hooks/useStoreState';
 
 const NO_AREAS: readonly BlockArea[] = [];
@@ -48,12 +48,11 @@ export interface SuggestionList {
 }
 
 function summarizeMethods({ samples, suggestions }: Pick<RunResult, 'samples' | 'suggestions'>): MethodSummary[] {
-    const downs = getDowns(samples);
     return SUGGESTION_METHODS.flatMap(method => {
         const rects = suggestions.filter(suggestion => suggestion.method === method);
-        const containedCount = downs.filter(down => rects.some(rect => containsPoint(rect, down))).length;
-        const containedShare = containedCount / Math.max(downs.length, 1);
-        return rects.length > 0 ? [{ method, containedShare, screenShare: getUnionArea(rects) }] : [];
+        return rects.length > 0
+            ? [{ method, containedShare: getContainedShare(samples, rects), screenShare: getUnionArea(rects) }]
+            : [];
     });
 }
 
