@@ -21,6 +21,11 @@ const areas = [buildAreaAt(BOX, { id: 'box', name: 'Box' }), buildAreaAt(STRIP, 
 const queryMenu = () => screen.queryByLabelText(/^Actions for/);
 const getSelectedName = () => getAreaLabels({ selected: true })[0]?.split(',')[0];
 
+async function slideGhostPointer() {
+    await sendPointer('Down', 5, GHOST_POINT);
+    await sendPointer('Move', 5, { x: 340, y: 600 });
+}
+
 describe('drawing', () => {
     test('an empty editor says how to draw', async () => {
         await openEditor();
@@ -120,8 +125,7 @@ describe('ghost touches', () => {
 
     test('a new drag replaces the drag of a pointer that slid and then stuck', async () => {
         await openEditor({ areas });
-        await sendPointer('Down', 5, GHOST_POINT);
-        await sendPointer('Move', 5, { x: 340, y: 600 });
+        await slideGhostPointer();
         await advanceTime(2000);
         await dragPointer(BOX_CENTER, { x: 150, y: 550 });
         await sendPointer('Up', 5, { x: 340, y: 600 });
@@ -130,8 +134,7 @@ describe('ghost touches', () => {
 
     test('the toolbar hides during a drag and returns when the drag stalls', async () => {
         await openEditor({ areas });
-        await sendPointer('Down', 5, GHOST_POINT);
-        await sendPointer('Move', 5, { x: 340, y: 600 });
+        await slideGhostPointer();
         expect(getToolbarStyle().opacity).toBe(0);
         await advanceTime(2000);
         expect(getToolbarStyle().opacity).toBeUndefined();

@@ -51,30 +51,28 @@ export function editDraft(draft: Draft, edit: AreaEdit, isRepeat = false): Draft
     return { ...revision, revision, undoStack, redoStack: [], canCoalesce: true };
 }
 
-export function undoEdit(draft: Draft): Draft {
-    const revision = draft.undoStack.at(-1);
+/** Makes the last revision of the `source` stack current and pushes the current one on the other stack. */
+function restoreRevision(draft: Draft, source: 'undoStack' | 'redoStack'): Draft {
+    const destination = source === 'undoStack' ? 'redoStack' : 'undoStack';
+    const revision = draft[source].at(-1);
     if (revision === undefined) {
         return draft;
     }
     return {
+        ...draft,
         ...projectRevision(revision, draft.geometry),
-        undoStack: draft.undoStack.slice(0, -1),
-        redoStack: [...draft.redoStack, captureRevision(draft)],
+        [source]: draft[source].slice(0, -1),
+        [destination]: [...draft[destination], captureRevision(draft)],
         canCoalesce: false,
     };
 }
 
+export function undoEdit(draft: Draft): Draft {
+    return restoreRevision(draft, 'undoStack');
+}
+
 export function redoEdit(draft: Draft): Draft {
-    const revision = draft.redoStack.at(-1);
-    if (revision === undefined) {
-        return draft;
-    }
-    return {
-        ...projectRevision(revision, draft.geometry),
-        undoStack: [...draft.undoStack, captureRevision(draft)],
-        redoStack: draft.redoStack.slice(0, -1),
-        canCoalesce: false,
-    };
+    return restoreRevision(draft, 'redoStack');
 }
 
 /** Keeps the areas over the same physical pixels in `geometry`. */

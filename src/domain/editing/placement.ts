@@ -19,7 +19,7 @@ export interface Obstacle {
 const AREA_WEIGHT = 2;
 const HANDLE_WEIGHT = 0.5;
 const LABEL = { weight: 0.5, widthDp: 168 };
-const TOUCH_CELL = { weight: 8, sideDp: 16 };
+const TOUCH_CELL = { weight: 4, sideDp: 24 };
 const SEARCH_STEP_DP = 16;
 
 function inflateRect({ x, y, width, height }: Rect, margin: number): Rect {
@@ -69,7 +69,7 @@ export function findClearPosition(preferred: Point, size: Size, bounds: Rect, ob
     const start = clampPosition(preferred, size, bounds);
     const spareWidth = bounds.width - size.width;
     const candidates = [start];
-    for (const x of [start.x, bounds.x, bounds.x + spareWidth / 2, bounds.x + spareWidth]) {
+    for (const x of new Set([start.x, bounds.x, bounds.x + spareWidth / 2, bounds.x + spareWidth])) {
         for (let offset = 0; offset < bounds.height - size.height + SEARCH_STEP_DP; offset += SEARCH_STEP_DP) {
             candidates.push(clampPosition({ x, y: bounds.y + offset }, size, bounds));
         }
