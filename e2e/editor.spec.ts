@@ -151,3 +151,25 @@ test('toolbar buttons work from the keyboard', async ({ preview }) => {
     await getButton(preview, 'Disable').press('Enter');
     await expect(getButton(preview, 'Enable')).toBeVisible();
 });
+
+test('the discard dialog works beside a stuck pointer', async ({ preview, touchscreen }) => {
+    await openEditor(preview);
+    await preview.dragMouse({ x: 100, y: 500 }, { x: 220, y: 620 });
+    await touchscreen.pressPointer(1, { x: 375, y: 700 });
+    await touchscreen.tapPointer(2, await getButtonCenter(preview, 'Discard'));
+    const confirmation = preview.app.getByRole('dialog').getByRole('button', { name: 'Discard' });
+    await confirmation.click({ trial: true });
+    const { x, y } = await confirmation.boundingBox();
+    await touchscreen.tapPointer(2, { x: x + 20, y: y + 20 });
+    await expect(getButton(preview, 'Draw area')).toBeVisible();
+});
+
+test('system Back closes the discard dialog and keeps the draft', async ({ preview }) => {
+    await openEditor(preview);
+    await preview.dragMouse({ x: 100, y: 500 }, { x: 220, y: 620 });
+    await preview.pressBack();
+    await expect(preview.app.getByRole('dialog')).toBeVisible();
+    await preview.pressBack();
+    await expect(preview.app.getByRole('dialog')).toBeHidden();
+    await expect(getButton(preview, 'Undo')).toBeEnabled();
+});

@@ -24,7 +24,10 @@ export function dispatchBack(): boolean {
     // An AppDialog's scroll content ends with a row of buttons, the first of which dismisses it.
     const buttonRow = [...document.querySelectorAll('[role="dialog"] > * > * > :last-child')].at(-1);
     if (buttonRow) {
-        buttonRow.querySelector('button')?.click();
+        // gesture-handler's buttons ignore `click`, but respond to Enter.
+        for (const type of ['keydown', 'keyup']) {
+            buttonRow.querySelector('button')?.dispatchEvent(new KeyboardEvent(type, { key: 'Enter', bubbles: true }));
+        }
         return true;
     }
     if ([...backListeners].reverse().some(listener => listener())) {

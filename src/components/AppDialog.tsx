@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADII, SPACE } from '../theme/metrics';
 import type { Tone } from '../theme/palette';
 import { usePalette } from '../theme/ThemeProvider';
-import { ActionButton, type ActionButtonProps } from './ActionButton';
+import type { ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
+import { DialogButton } from './DialogButton';
 import { EntryAnimation } from './EntryAnimation';
 import { IconSquare } from './IconSquare';
 import { useCompactLayout } from './useCompactLayout';
@@ -67,14 +68,14 @@ export function AppDialog(props: Props): ReactNode {
                         {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
                         {children}
                         <View style={[styles.buttons, !isCompact && styles.buttonRow]}>
-                            <ActionButton
+                            <DialogButton
                                 variant="secondary"
                                 label={dismissLabel}
                                 onPress={onDismiss}
                                 style={buttonStyle}
                             />
                             {confirmation && (
-                                <ActionButton
+                                <DialogButton
                                     {...confirmation}
                                     variant={tone === 'danger' ? 'danger' : 'primary'}
                                     style={buttonStyle}
