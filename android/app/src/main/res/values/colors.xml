@@ -2,6 +2,8 @@
 <resources>
     <color name="page">#F5F6F8</color>
     <color name="accent">#2160E6</color>
+    <color name="navigation_scrim_light">#E6FFFFFF</color>
+    <color name="navigation_scrim_dark">#801B1B1B</color>
 
     <!-- These appear over other apps, so they do not follow the theme. -->
     <color name="brand">#2563EB</color>

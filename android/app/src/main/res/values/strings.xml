@@ -1,6 +1,7 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
     <string name="app_name">Stillglass</string>
+    <string name="app_closed_after_error">Stillglass closed after an error. Blocking is not affected.</string>
 
     <string name="channel_status">Blocking status</string>
     <string name="channel_status_description">Shown while blocking is on or paused.</string>
@@ -15,6 +16,7 @@
         <item quantity="one">%d area is blocked.</item>
         <item quantity="other">%d areas are blocked.</item>
     </plurals>
+    <string name="status_other_panel_text">Nothing is blocked here. Your areas are on another screen.</string>
     <string name="status_paused_text">The whole screen accepts touches.</string>
     <string name="status_countdown_text">Blocking resumes when the timer ends.</string>
 
@@ -27,6 +29,7 @@
     <string name="alert_permission_text">Blocking is off. Allow Stillglass to display over other apps, then turn it on again.</string>
     <string name="alert_crashed_title">Blocking stopped unexpectedly</string>
     <string name="alert_crashed_text">Open Stillglass to turn it back on.</string>
+    <string name="alert_restart_text">It should restart in a moment. Tap to resume now.</string>
     <string name="alert_refused_title">Blocking couldn’t start</string>
     <string name="alert_refused_text">Android didn’t let it start in the background. Tap to resume.</string>
 
