@@ -24,20 +24,33 @@ export class BlockingStore extends ObservableStore<BlockingSnapshot> {
     /** Follows native events until the returned function is called. */
     observeNativeEvents(): () => void {
         const subscriptions = [
-            this.overlayControl.addListener('stateChanged', status => this.updateState({ status })),
-            this.overlayControl.addListener('permissionLost', () =>
-                this.updateState({ permissions: { ...this.getState().permissions, overlay: false } }),
-            ),
+            this.overlayControl.addListener('stateChanged', status => this.applyStatus(status)),
+            this.overlayControl.addListener('permissionLost', () => this.setOverlayPermission(false)),
         ];
         return () => subscriptions.forEach(subscription => subscription.remove());
     }
 
+    /** Reads again when an event or another refresh arrived during the read, whose result may then be stale. */
     async refreshSnapshot(): Promise<void> {
-        this.updateState(await readBlockingSnapshot(this.overlayControl));
+        const previous = this.getState();
+        const snapshot = await readBlockingSnapshot(this.overlayControl);
+        return this.getState() === previous ? this.updateState(snapshot) : this.refreshSnapshot();
     }
 
     /** The new state arrives through the `stateChanged` event. */
     requestState(state: BlockingState): Promise<void> {
         return this.overlayControl.setState(state);
+    }
+
+    private applyStatus(status: BlockingStatus): void {
+        this.updateState({ status });
+        // No event reports the permission's return, but blocking runs only with it.
+        if (status.state !== 'off') {
+            this.setOverlayPermission(true);
+        }
+    }
+
+    private setOverlayPermission(overlay: boolean): void {
+        this.updateState({ permissions: { ...this.getState().permissions, overlay } });
     }
 }

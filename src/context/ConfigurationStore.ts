@@ -9,6 +9,7 @@ import { getServiceSettings, type Settings, SettingsSchema } from '../domain/set
 import type { OverlayControl } from '../native/OverlayControl';
 import { writeAreaLayout } from '../storage/areaStorage';
 import { writeSettings } from '../storage/settingsStorage';
+import type { NoticeStore } from './NoticeStore';
 import { ObservableStore } from './ObservableStore';
 import type { WriteQueue } from './WriteQueue';
 
@@ -32,22 +33,6 @@ function projectLayout(stored: AreaLayout, currentGeometry: DisplayGeometry): Pr
     };
 }
 
-/** Writes AsyncStorage, then calls the bridge, and restores `previous` when the bridge rejects. */
-async function commitValue<Value>(
-    previous: Value,
-    next: Value,
-    writeValue: (value: Value) => Promise<void>,
-    callBridge: () => Promise<void>,
-): Promise<void> {
-    await writeValue(next);
-    try {
-        await callBridge();
-    } catch (error) {
-        await writeValue(previous);
-        throw error;
-    }
-}
-
 /** Owns the areas and settings, and keeps AsyncStorage and the native mirror equal. */
 export class ConfigurationStore extends ObservableStore<ConfigurationState> {
     private pendingPatches: Partial<Settings>[] = [];
@@ -55,6 +40,7 @@ export class ConfigurationStore extends ObservableStore<ConfigurationState> {
     constructor(
         private readonly overlayControl: OverlayControl,
         private readonly writeQueue: WriteQueue,
+        private readonly noticeStore: NoticeStore,
         private storedLayout: AreaLayout,
         private storedSettings: Settings,
         private currentGeometry: DisplayGeometry,
@@ -72,11 +58,16 @@ export class ConfigurationStore extends ObservableStore<ConfigurationState> {
                 throw new CodedError(violation, `The ${areas.length} areas violate the limit ${violation}`);
             }
             const layout = { areas, displayGeometry };
-            await commitValue(this.storedLayout, layout, writeAreaLayout, () =>
-                this.sendAreas(layout, this.storedSettings),
+            await this.commitValue(
+                this.storedLayout,
+                layout,
+                writeAreaLayout,
+                () => this.sendAreas(layout, this.storedSettings),
+                () => {
+                    this.storedLayout = layout;
+                    this.updateState(projectLayout(layout, this.currentGeometry));
+                },
             );
-            this.storedLayout = layout;
-            this.updateState(projectLayout(layout, this.currentGeometry));
         });
     }
 
@@ -100,6 +91,8 @@ export class ConfigurationStore extends ObservableStore<ConfigurationState> {
 
     async refreshGeometry(): Promise<void> {
         const geometry = await this.overlayControl.getDisplayGeometry();
+        // A waiting save holds fractions of the current geometry.
+        await this.writeQueue.waitUntilIdle();
         if (!isSameGeometry(geometry, this.currentGeometry)) {
             this.currentGeometry = geometry;
             this.updateState(projectLayout(this.storedLayout, geometry));
@@ -108,16 +101,46 @@ export class ConfigurationStore extends ObservableStore<ConfigurationState> {
 
     private async commitSettings(patch: Partial<Settings>): Promise<void> {
         const settings = v.parse(SettingsSchema, { ...this.storedSettings, ...patch });
+        await this.commitValue(
+            this.storedSettings,
+            settings,
+            writeSettings,
+            () => this.sendSettings(settings, patch),
+            () => (this.storedSettings = settings),
+        );
+    }
+
+    /** Writes AsyncStorage, then calls the bridge, and restores `previous` when the bridge rejects. */
+    private async commitValue<Value>(
+        previous: Value,
+        next: Value,
+        writeValue: (value: Value) => Promise<void>,
+        callBridge: () => Promise<void>,
+        publishValue: () => void,
+    ): Promise<void> {
+        await writeValue(next);
+        try {
+            await callBridge();
+        } catch (error) {
+            await writeValue(previous).catch(() => {
+                // The next launch would apply `next`, so the state must not claim that it was discarded.
+                publishValue();
+                this.noticeStore.addNotice('resendFailed');
+            });
+            throw error;
+        }
+        publishValue();
+    }
+
+    /** Makes only the bridge calls that `patch` affects. */
+    private async sendSettings(settings: Settings, patch: Partial<Settings>): Promise<void> {
         const serviceSettings = getServiceSettings(settings);
-        await commitValue(this.storedSettings, settings, writeSettings, async () => {
-            if ('appearance' in patch || 'tintOpacity' in patch) {
-                await this.sendAreas(this.storedLayout, settings);
-            }
-            if (Object.keys(patch).some(name => name in serviceSettings)) {
-                await this.overlayControl.applySettings(serviceSettings);
-            }
-        });
-        this.storedSettings = settings;
+        if ('appearance' in patch || 'tintOpacity' in patch) {
+            await this.sendAreas(this.storedLayout, settings);
+        }
+        if (Object.keys(patch).some(name => name in serviceSettings)) {
+            await this.overlayControl.applySettings(serviceSettings);
+        }
     }
 
     private setPendingPatches(patches: Partial<Settings>[]): void {

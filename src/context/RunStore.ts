@@ -1,9 +1,15 @@
 import { type DetectionRun, MAX_RUN_COUNT, recoverRuns, upsertRun } from '../domain/detection/detectionRun';
 import { createSuggestions, type Suggestion, type SuggestionDecision } from '../domain/detection/suggestion';
 import type { TouchSample } from '../domain/detection/touchSample';
-import { deleteOrphanKeys, writeRuns } from '../storage/runStorage';
-import { readSamples, writeSamples } from '../storage/sampleStorage';
-import { readSuggestions, writeSuggestions } from '../storage/suggestionStorage';
+import {
+    deleteOrphanKeys,
+    readSamples,
+    readSuggestions,
+    type RunContent,
+    writeRunContent,
+    writeRuns,
+    writeSuggestions,
+} from '../storage/runStorage';
 import { ObservableStore } from './ObservableStore';
 import type { WriteQueue } from './WriteQueue';
 
@@ -26,7 +32,7 @@ export interface RunState {
 }
 
 async function readResult(run: DetectionRun): Promise<RunResult> {
-    const [storedSamples, storedSuggestions] = await Promise.all([readSamples(run.id), readSuggestions(run.id)]);
+    const [storedSamples, storedSuggestions] = await Promise.all([readSamples(run.id), readSuggestions(run)]);
     const samples = storedSamples?.value ?? [];
     const areSamplesDamaged = storedSamples?.isDamaged ?? run.touchCount > 0;
     const suggestionDamage = storedSuggestions?.isDamaged ? 'suggestions' : null;
@@ -49,27 +55,28 @@ export class RunStore extends ObservableStore<RunState> {
         super({ runs: recoverRuns(storedRuns), resultsByRunId: {} });
     }
 
-    /** Stores the runs that process death ended as cancelled, and deletes orphan keys. Never rejects. */
+    /**
+     * Stores the runs that process death ended as cancelled, and deletes orphan keys. Never rejects: nothing depends
+     * on the cleanup, and the next launch repeats it.
+     */
     async cleanUpStorage(): Promise<void> {
-        const write = this.writeQueue.enqueueWrite(async () => {
+        await this.writeQueue.tryWrite(async () => {
             const previousRuns = this.storedRuns;
             if (previousRuns.some(run => run.status === 'running')) {
-                await this.writeIndex(recoverRuns(previousRuns));
+                const runs = recoverRuns(previousRuns);
+                await writeRuns(runs);
+                this.storedRuns = runs;
             }
             await deleteOrphanKeys(this.storedRuns, previousRuns);
         });
-        // Nothing depends on the cleanup, and the next launch repeats it.
-        await Promise.allSettled([write]);
     }
 
-    /** Evicts no run, so an earlier one is lost only to a finished one. Never rejects. */
+    /**
+     * Evicts no run, so an earlier one is lost only to a finished one. Never rejects: the next checkpoint or the
+     * final write replaces a failed one.
+     */
     async writeCheckpoint(run: DetectionRun, samples: readonly TouchSample[]): Promise<void> {
-        const write = this.writeQueue.enqueueWrite(async () => {
-            await writeSamples(run.id, samples);
-            await this.writeIndex(upsertRun(this.storedRuns, run));
-        });
-        // The next checkpoint or the final write replaces a failed one, and only the final write is reported.
-        await Promise.allSettled([write]);
+        await this.writeQueue.tryWrite(() => this.writeContent(run.id, { samples }, upsertRun(this.storedRuns, run)));
     }
 
     /** Publishes the result at once and saves it in the background; a failure sets its `isUnsaved`. */
@@ -83,7 +90,9 @@ export class RunStore extends ObservableStore<RunState> {
     /** Adds the result of `run` to the state, unless it is there already. */
     async loadResult(run: DetectionRun): Promise<void> {
         if (this.getState().resultsByRunId[run.id] === undefined) {
-            this.setResult(run.id, await readResult(run));
+            const result = await readResult(run);
+            // An overlapping load may have finished first, and its result may hold decisions by now.
+            this.setResult(run.id, this.getState().resultsByRunId[run.id] ?? result);
         }
     }
 
@@ -97,8 +106,7 @@ export class RunStore extends ObservableStore<RunState> {
 
     /** Writes whatever storage lacks of the loaded result of `run`. Resolves to whether that succeeded. */
     async saveResult(run: DetectionRun): Promise<boolean> {
-        const [outcome] = await Promise.allSettled([this.writeQueue.enqueueWrite(() => this.writeResult(run))]);
-        const isSaved = outcome.status === 'fulfilled';
+        const isSaved = await this.writeQueue.tryWrite(() => this.writeResult(run));
         const result = this.getState().resultsByRunId[run.id];
         if (result !== undefined) {
             this.setResult(run.id, { ...result, isUnsaved: !isSaved });
@@ -112,15 +120,12 @@ export class RunStore extends ObservableStore<RunState> {
         if (previousRuns.some(({ id, status }) => id === run.id && status !== 'running')) {
             return writeSuggestions(run.id, suggestions);
         }
-        // The index goes last, so that it never names a finished run without its samples.
-        await writeSamples(run.id, samples);
-        await writeSuggestions(run.id, suggestions);
-        await this.writeIndex(upsertRun(previousRuns, run).slice(0, MAX_RUN_COUNT));
+        await this.writeContent(run.id, { samples, suggestions }, upsertRun(previousRuns, run).slice(0, MAX_RUN_COUNT));
         await Promise.allSettled([deleteOrphanKeys(this.storedRuns, previousRuns)]);
     }
 
-    private async writeIndex(runs: readonly DetectionRun[]): Promise<void> {
-        await writeRuns(runs);
+    private async writeContent(runId: string, content: RunContent, runs: readonly DetectionRun[]): Promise<void> {
+        await writeRunContent(runId, content, runs);
         this.storedRuns = runs;
     }
 

@@ -10,6 +10,23 @@ export class WriteQueue {
         return result;
     }
 
+    /** Resolves to whether `write` succeeded, and never rejects. */
+    tryWrite(write: () => Promise<void>): Promise<boolean> {
+        return this.enqueueWrite(write).then(
+            () => true,
+            () => false,
+        );
+    }
+
+    /** Resolves when no write is running or waiting, including those enqueued in the meantime. */
+    async waitUntilIdle(): Promise<void> {
+        let settledTail;
+        while (settledTail !== this.tail) {
+            settledTail = this.tail;
+            await settledTail;
+        }
+    }
+
     /** Drops every later write once `write` succeeds, so that none can bring deleted data back. */
     enqueueFinalWrite(write: () => Promise<void>): Promise<void> {
         return this.enqueueWrite(async () => {

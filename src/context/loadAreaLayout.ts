@@ -2,26 +2,27 @@ import { type AreaLayout, recoverAreaLayout } from '../domain/areaRecovery';
 import type { DisplayGeometry } from '../domain/displayGeometry';
 import { selectPortraitGeometry } from '../domain/reprojection';
 import type { OverlayControl } from '../native/OverlayControl';
-import { readAreas, readDisplayGeometry, writeAreaLayout } from '../storage/areaStorage';
+import { readAreas, readDisplayGeometry } from '../storage/areaStorage';
 import type { LaunchNotice } from './NoticeStore';
 
-/** Reads the saved areas. A missing or damaged value is rebuilt from the native mirror and written back. */
+/** Reads the saved areas. A missing or damaged value is rebuilt from the native mirror, which `notice` reports. */
 export async function loadAreaLayout(
     overlayControl: OverlayControl,
     currentGeometry: DisplayGeometry,
 ): Promise<{ layout: AreaLayout; notice: LaunchNotice | null }> {
-    const [storedAreas, storedGeometry] = await Promise.all([readAreas(), readDisplayGeometry()]);
-    if (storedAreas?.isDamaged === false && storedGeometry?.value) {
-        return { layout: { areas: storedAreas.value, displayGeometry: storedGeometry.value }, notice: null };
+    const storedGeometry = (await readDisplayGeometry())?.value ?? null;
+    const storedAreas = await readAreas(storedGeometry);
+    const areAreasIntact = storedAreas?.isDamaged === false;
+    if (areAreasIntact && storedGeometry !== null) {
+        return { layout: { areas: storedAreas.value, displayGeometry: storedGeometry }, notice: null };
     }
 
     const mirror = await overlayControl.getMirroredAreas();
-    const displayGeometry =
-        storedGeometry?.value ?? mirror?.displayGeometry ?? selectPortraitGeometry(currentGeometry, null);
-    const layout = recoverAreaLayout(storedAreas?.value ?? [], displayGeometry, mirror);
+    const displayGeometry = storedGeometry ?? mirror?.displayGeometry ?? selectPortraitGeometry(currentGeometry, null);
+    // Intact areas lack only their geometry, and the mirror may be one save behind them.
+    const layout = recoverAreaLayout(storedAreas?.value ?? [], displayGeometry, areAreasIntact ? null : mirror);
     if (storedAreas === null && layout.areas.length === 0) {
         return { layout, notice: null };
     }
-    await writeAreaLayout(layout);
-    return { layout, notice: mirror === null ? 'areasDamaged' : 'areasRestored' };
+    return { layout, notice: mirror?.areas.length ? 'areasRestored' : 'areasDamaged' };
 }

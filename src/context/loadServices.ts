@@ -1,11 +1,12 @@
 import type { DeviceInfo, OverlayControl } from '../native/OverlayControl';
+import { writeAreaLayout } from '../storage/areaStorage';
 import { assertSupportedSchemaVersion } from '../storage/jsonStorage';
 import { readRuns, writeRuns } from '../storage/runStorage';
 import { readSettings, writeSettings } from '../storage/settingsStorage';
 import { BlockingStore, readBlockingSnapshot } from './BlockingStore';
 import { ConfigurationStore } from './ConfigurationStore';
 import { loadAreaLayout } from './loadAreaLayout';
-import { NoticeStore } from './NoticeStore';
+import { type LaunchNotice, NoticeStore } from './NoticeStore';
 import { RunStore } from './RunStore';
 import { WriteQueue } from './WriteQueue';
 
@@ -35,24 +36,38 @@ export async function loadServices(overlayControl: OverlayControl, relaunchApp: 
         readRuns(),
     ]);
 
-    const noticeStore = new NoticeStore({ notices: areaNotice === null ? [] : [areaNotice] });
-    if (settings.isDamaged) {
-        await writeSettings(settings.value);
-        noticeStore.addNotice('settingsDamaged');
-    }
-    if (runs.isDamaged) {
-        await writeRuns(runs.value);
-        noticeStore.addNotice('runsDamaged');
+    const writeQueue = new WriteQueue();
+    const noticeStore = new NoticeStore({ notices: [] });
+    function repairValue(notice: LaunchNotice, writeValue: () => Promise<void>): void {
+        noticeStore.addNotice(notice);
+        // A full disk must not prevent the launch. The damaged text then stays, and the next launch repairs it.
+        void writeQueue.tryWrite(writeValue);
     }
 
-    const writeQueue = new WriteQueue();
     const runStore = new RunStore(writeQueue, runs.value);
-    void runStore.cleanUpStorage();
+    if (areaNotice !== null) {
+        repairValue(areaNotice, () => writeAreaLayout(layout));
+    }
+    if (settings.isDamaged) {
+        repairValue('settingsDamaged', () => writeSettings(settings.value));
+    }
+    if (runs.isDamaged) {
+        repairValue('runsDamaged', () => writeRuns(runs.value));
+    } else {
+        void runStore.cleanUpStorage();
+    }
     return {
         overlayControl,
         deviceInfo,
         writeQueue,
-        configurationStore: new ConfigurationStore(overlayControl, writeQueue, layout, settings.value, geometry),
+        configurationStore: new ConfigurationStore(
+            overlayControl,
+            writeQueue,
+            noticeStore,
+            layout,
+            settings.value,
+            geometry,
+        ),
         blockingStore: new BlockingStore(overlayControl, blockingSnapshot),
         runStore,
         noticeStore,

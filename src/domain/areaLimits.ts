@@ -18,6 +18,11 @@ export function exceedsMaxCoverage(coverage: number): boolean {
     return coverage > MAX_COVERAGE + EPSILON;
 }
 
+/** Returns `areas` followed by `area`, which is disabled when it would exceed the coverage limit. */
+export function appendWithinCoverage(areas: readonly BlockArea[], area: BlockArea): BlockArea[] {
+    return [...areas, exceedsMaxCoverage(getCoverage([...areas, area])) ? { ...area, enabled: false } : area];
+}
+
 export function findLimitViolation(areas: readonly BlockArea[]): AreaLimitViolation | null {
     if (areas.length > MAX_AREA_COUNT) {
         return 'TOO_MANY_AREAS';

@@ -1,6 +1,6 @@
-import { exceedsMaxCoverage, getCoverage, MAX_AREA_COUNT } from './areaLimits';
+import { appendWithinCoverage, constrainRect, hasMinimumSize, MAX_AREA_COUNT } from './areaLimits';
 import type { BlockArea } from './blockArea';
-import type { DisplayGeometry } from './displayGeometry';
+import { type DisplayGeometry, getUsableRect } from './displayGeometry';
 import { reprojectRects } from './reprojection';
 
 /** Areas with the geometry that their fractions refer to. */
@@ -10,20 +10,21 @@ export interface AreaLayout {
 }
 
 /**
- * Rebuilds a layout from the `readableAreas` of a damaged value and the native `mirror`. The result obeys the
- * limits: excess coverage disables the areas, so that damaged data cannot block the whole screen.
+ * Rebuilds a layout from the `readableAreas` of a damaged value and the native `mirror`. A mirrored area replaces the
+ * readable one with its id, whose damage may have passed validation. The result obeys the size, count and coverage
+ * limits, so that damaged data cannot block the whole screen.
  */
 export function recoverAreaLayout(
     readableAreas: readonly BlockArea[],
     displayGeometry: DisplayGeometry,
     mirror: AreaLayout | null,
 ): AreaLayout {
+    const usableSize = getUsableRect(displayGeometry);
     const mirroredAreas = mirror === null ? [] : reprojectRects(mirror.areas, mirror.displayGeometry, displayGeometry);
-    // The mirror supplies the order; a readable area replaces the mirrored one with the same id.
-    const areasById = new Map([...mirroredAreas, ...readableAreas].map(area => [area.id, area]));
-    const areas = [...areasById.values()].slice(0, MAX_AREA_COUNT);
-    return {
-        areas: exceedsMaxCoverage(getCoverage(areas)) ? areas.map(area => ({ ...area, enabled: false })) : areas,
-        displayGeometry,
-    };
+    const unmirroredAreas = readableAreas.filter(area => !mirroredAreas.some(({ id }) => id === area.id));
+    const areas = [...mirroredAreas, ...unmirroredAreas]
+        .slice(0, MAX_AREA_COUNT)
+        .map(area => (hasMinimumSize(area, usableSize) ? area : { ...area, ...constrainRect(area, usableSize) }))
+        .reduce(appendWithinCoverage, []);
+    return { areas, displayGeometry };
 }

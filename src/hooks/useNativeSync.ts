@@ -17,14 +17,19 @@ export function useNativeSync(): void {
     const recheckTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
     const refreshStores = useCallback(() => {
-        Promise.all([blockingStore.refreshSnapshot(), configurationStore.refreshGeometry()]).catch(reportError);
+        blockingStore.refreshSnapshot().catch(reportError);
+        // The geometry cannot be read without an activity. The previous one stays until the return to the foreground.
+        void Promise.allSettled([configurationStore.refreshGeometry()]);
     }, [blockingStore, configurationStore, reportError]);
 
     useEffect(() => {
         const stopObserving = blockingStore.observeNativeEvents();
         const dimensionsSubscription = Dimensions.addEventListener('change', refreshStores);
         // The refresh catches an event that was sent between the launch's read and this subscription.
-        configurationStore.resendConfiguration().then(refreshStores, () => noticeStore.addNotice('resendFailed'));
+        void configurationStore
+            .resendConfiguration()
+            .catch(() => noticeStore.addNotice('resendFailed'))
+            .then(refreshStores);
         return () => {
             stopObserving();
             dimensionsSubscription.remove();
@@ -43,7 +48,10 @@ export function useNativeSync(): void {
     useEffect(() => {
         const cached = configurationStore.getState().settings;
         if (cached.blockingState !== state || cached.floatingX !== floatingX || cached.floatingY !== floatingY) {
-            configurationStore.updateSettings({ blockingState: state, floatingX, floatingY }).catch(reportError);
+            // Nothing depends on the cache, and an error here would read as if the change of state had failed.
+            void Promise.allSettled([
+                configurationStore.updateSettings({ blockingState: state, floatingX, floatingY }),
+            ]);
         }
-    }, [configurationStore, reportError, state, floatingX, floatingY]);
+    }, [configurationStore, state, floatingX, floatingY]);
 }

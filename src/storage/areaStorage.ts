@@ -1,17 +1,16 @@
-import { findLimitViolation } from '../domain/areaLimits';
+import { findLimitViolation, hasMinimumSize } from '../domain/areaLimits';
 import type { AreaLayout } from '../domain/areaRecovery';
 import { type BlockArea, BlockAreaSchema } from '../domain/blockArea';
-import { type DisplayGeometry, DisplayGeometrySchema } from '../domain/displayGeometry';
-import { type Decoded, decodeList, decodeRecord, readValue, writeValues } from './jsonStorage';
+import { type DisplayGeometry, DisplayGeometrySchema, getUsableRect } from '../domain/displayGeometry';
+import { type Decoded, decodeRecord, decodeUniqueList, readValue, writeValues } from './jsonStorage';
 
-function decodeAreas(json: unknown): Decoded<BlockArea[]> {
-    const { value: areas, isDamaged } = decodeList(BlockAreaSchema, json);
-    const hasDuplicateIds = new Set(areas.map(area => area.id)).size < areas.length;
-    return { value: areas, isDamaged: isDamaged || hasDuplicateIds || findLimitViolation(areas) !== null };
-}
-
-export function readAreas(): Promise<Decoded<BlockArea[]> | null> {
-    return readValue('areas', decodeAreas);
+/** The minimum size is checked only with the `geometry` that the fractions refer to. */
+export function readAreas(geometry: DisplayGeometry | null): Promise<Decoded<BlockArea[]> | null> {
+    return readValue('areas', json => {
+        const { value: areas, isDamaged } = decodeUniqueList(BlockAreaSchema, json);
+        const isUndersized = geometry !== null && areas.some(area => !hasMinimumSize(area, getUsableRect(geometry)));
+        return { value: areas, isDamaged: isDamaged || isUndersized || findLimitViolation(areas) !== null };
+    });
 }
 
 export function readDisplayGeometry(): Promise<Decoded<DisplayGeometry | null> | null> {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { CodedError } from '../domain/errors';
+import { CountSchema } from '../domain/schemas';
 
 const SCHEMA_VERSION = 1;
 
@@ -12,22 +13,35 @@ export interface Decoded<Value> {
 
 const JsonTextSchema = v.pipe(v.string(), v.parseJson());
 
+/** For each key whose stored text is damaged, the backup entry that the next write of the key must include. */
+const pendingBackups = new Map<string, [backupKey: string, text: string]>();
+
+/** Returns the first of `<key>:unreadable`, `<key>:unreadable:2` and so on that holds no other text. */
+async function findBackupKey(key: string, text: string): Promise<string> {
+    let backupKey = `${key}:unreadable`;
+    for (let suffix = 2; ((await AsyncStorage.getItem(backupKey)) ?? text) !== text; suffix++) {
+        backupKey = `${key}:unreadable:${suffix}`;
+    }
+    return backupKey;
+}
+
 /**
  * Reads `key` and passes its JSON to `decode`, or `undefined` when the text is not JSON. Resolves to null when the
- * key is absent. Damaged text is copied to `<key>:unreadable` first, so that a later write cannot destroy it.
+ * key is absent. Never writes: damaged text moves to a backup key in the transaction that replaces it.
  */
 export async function readValue<Value>(
     key: string,
     decode: (json: unknown) => Decoded<Value>,
 ): Promise<Decoded<Value> | null> {
     const text = await AsyncStorage.getItem(key);
+    pendingBackups.delete(key);
     if (text === null) {
         return null;
     }
     const json = v.safeParse(JsonTextSchema, text);
     const decoded = decode(json.success ? json.output : undefined);
     if (decoded.isDamaged) {
-        await writeTexts({ [`${key}:unreadable`]: text });
+        pendingBackups.set(key, [await findBackupKey(key, text), text]);
     }
     return decoded;
 }
@@ -46,23 +60,37 @@ export function decodeList<Item>(itemSchema: v.GenericSchema<unknown, Item>, jso
     return { value: items, isDamaged: items.length < json.length };
 }
 
-async function writeTexts(textsByKey: Record<string, string>): Promise<void> {
-    try {
-        await AsyncStorage.setMany(textsByKey);
-    } catch (error) {
-        throw new CodedError('STORAGE_WRITE_FAILED', `Cannot write keys ${Object.keys(textsByKey).join(', ')}`, error);
-    }
+/** Keeps the valid items of a list, and of those that share an `id`, the first. */
+export function decodeUniqueList<Item extends { id: string }>(
+    itemSchema: v.GenericSchema<unknown, Item>,
+    json: unknown,
+): Decoded<Item[]> {
+    const { value: items, isDamaged } = decodeList(itemSchema, json);
+    const uniqueItems = items.filter((item, index) => items.findIndex(({ id }) => id === item.id) === index);
+    return { value: uniqueItems, isDamaged: isDamaged || uniqueItems.length < items.length };
 }
 
-/** Writes all values and the schema version in one transaction. */
-export function writeValues(valuesByKey: Record<string, unknown>): Promise<void> {
+/** Writes all values, the schema version and the backups of the damaged texts they replace in one transaction. */
+export async function writeValues(valuesByKey: Record<string, unknown>): Promise<void> {
     const entries = Object.entries({ ...valuesByKey, schemaVersion: SCHEMA_VERSION });
-    return writeTexts(Object.fromEntries(entries.map(([key, value]) => [key, JSON.stringify(value)])));
+    const keys = entries.map(([key]) => key);
+    const textEntries = entries.map(([key, value]) => [key, JSON.stringify(value)]);
+    const backupEntries = keys.map(key => pendingBackups.get(key)).filter(entry => entry !== undefined);
+    try {
+        await AsyncStorage.setMany(Object.fromEntries([...textEntries, ...backupEntries]));
+    } catch (error) {
+        throw new CodedError('STORAGE_WRITE_FAILED', `Cannot write keys ${keys.join(', ')}`, error);
+    }
+    keys.forEach(key => pendingBackups.delete(key));
 }
 
-/** Rejects when a later release wrote the data, which this one would misread as damaged and then overwrite. */
+/**
+ * Rejects when a later release wrote the data, which this one would misread as damaged and then overwrite. A damaged
+ * version counts as the current one, since every other value is validated on its own.
+ */
 export async function assertSupportedSchemaVersion(): Promise<void> {
-    const storedVersion = Number(await AsyncStorage.getItem('schemaVersion'));
+    const stored = await readValue('schemaVersion', json => decodeRecord(CountSchema, json));
+    const storedVersion = stored?.value ?? SCHEMA_VERSION;
     if (storedVersion > SCHEMA_VERSION) {
         throw new CodedError('NEWER_SCHEMA_VERSION', `schemaVersion ${storedVersion} exceeds ${SCHEMA_VERSION}`);
     }

@@ -1,15 +1,65 @@
+import * as v from 'valibot';
+import { hasMinimumSize } from '../domain/areaLimits';
 import { type DetectionRun, DetectionRunSchema } from '../domain/detection/detectionRun';
-import { type Decoded, decodeList, listKeys, readValue, removeKeys, writeValues } from './jsonStorage';
+import { type Suggestion, SuggestionSchema } from '../domain/detection/suggestion';
+import { type TouchSample, TouchSampleSchema } from '../domain/detection/touchSample';
+import { getUsableRect } from '../domain/displayGeometry';
+import {
+    type Decoded,
+    decodeList,
+    decodeUniqueList,
+    listKeys,
+    readValue,
+    removeKeys,
+    writeValues,
+} from './jsonStorage';
 
-/** Captures the run id of a samples or suggestions key, or of its unreadable copy. */
-const RUN_KEY_PATTERN = /^(?:samples|suggestions):(.+?)(?::unreadable)?$/;
+/** Captures the run id of a samples or suggestions key, or of one of its backup keys. */
+const RUN_KEY_PATTERN = /^(?:samples|suggestions):(.+?)(?::unreadable.*)?$/;
+
+export interface RunContent {
+    samples: readonly TouchSample[];
+    /** Absent while the run is in progress. */
+    suggestions?: readonly Suggestion[];
+}
 
 export async function readRuns(): Promise<Decoded<DetectionRun[]>> {
-    return (await readValue('runs', json => decodeList(DetectionRunSchema, json))) ?? { value: [], isDamaged: false };
+    const storedRuns = await readValue('runs', json => decodeUniqueList(DetectionRunSchema, json));
+    return storedRuns ?? { value: [], isDamaged: false };
+}
+
+export function readSamples(runId: string): Promise<Decoded<TouchSample[]> | null> {
+    return readValue(`samples:${runId}`, json => decodeList(TouchSampleSchema, json));
+}
+
+export function readSuggestions(run: DetectionRun): Promise<Decoded<Suggestion[]> | null> {
+    const usableSize = getUsableRect(run.displayGeometry);
+    const schema = v.pipe(
+        SuggestionSchema,
+        v.check(suggestion => hasMinimumSize(suggestion, usableSize)),
+    );
+    return readValue(`suggestions:${run.id}`, json => decodeList(schema, json));
 }
 
 export function writeRuns(runs: readonly DetectionRun[]): Promise<void> {
     return writeValues({ runs });
+}
+
+export function writeSuggestions(runId: string, suggestions: readonly Suggestion[]): Promise<void> {
+    return writeValues({ [`suggestions:${runId}`]: suggestions });
+}
+
+/** One transaction, so that a run's status and `touchCount` in `runs` always describe its stored samples. */
+export function writeRunContent(
+    runId: string,
+    { samples, suggestions }: RunContent,
+    runs: readonly DetectionRun[],
+): Promise<void> {
+    return writeValues({
+        [`samples:${runId}`]: samples,
+        ...(suggestions && { [`suggestions:${runId}`]: suggestions }),
+        runs,
+    });
 }
 
 /**

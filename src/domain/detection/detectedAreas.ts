@@ -1,4 +1,4 @@
-import { exceedsMaxCoverage, getCoverage, MAX_AREA_COUNT } from '../areaLimits';
+import { appendWithinCoverage, MAX_AREA_COUNT } from '../areaLimits';
 import { getDefaultAreaName } from '../areaNames';
 import { type BlockArea, createBlockArea } from '../blockArea';
 import { createId } from '../createId';
@@ -18,15 +18,17 @@ export function createDetectedAreas(
     if (freeSlotCount <= 0) {
         throw new CodedError('TOO_MANY_AREAS', `existingAreas already has ${existingAreas.length} areas`);
     }
-    const areas = [...existingAreas];
+    let areas = existingAreas;
     for (const rect of rects.slice(0, freeSlotCount)) {
         const name = getDefaultAreaName(rect, areas);
         const area = createBlockArea(rect, { id: createId(), name, source: 'detected' }, now);
-        areas.push({ ...area, enabled: !exceedsMaxCoverage(getCoverage([...areas, area])) });
+        areas = appendWithinCoverage(areas, area);
     }
     return areas.slice(existingAreas.length);
 }
 
 export function extendArea(area: BlockArea, rect: Rect, now: Date): BlockArea {
-    return { ...area, ...getBoundingRect(area, rect), updatedAt: now.toISOString() };
+    const { x, y, width, height } = getBoundingRect(area, rect);
+    // An edge may exceed 1 by a rounding error, but a side may not.
+    return { ...area, x, y, width: Math.min(width, 1), height: Math.min(height, 1), updatedAt: now.toISOString() };
 }
