@@ -45,16 +45,28 @@ export function createAreaObstacles(areas: readonly Rect[], region: Rect): Obsta
     }));
 }
 
-/** Returns one obstacle for each grid cell that holds any of `touches`, which are fractions of `region`. */
+/** Covers the grid cells that hold any of `touches`, which are fractions of `region`. Neighbors in a row are joined. */
 export function createTouchObstacles(touches: readonly Point[], region: Rect): Obstacle[] {
     const { weight, sideDp } = TOUCH_CELL;
-    const obstaclesByCell = new Map<string, Obstacle>();
-    for (const touch of touches) {
-        const x = region.x + Math.floor((touch.x * region.width) / sideDp) * sideDp;
-        const y = region.y + Math.floor((touch.y * region.height) / sideDp) * sideDp;
-        obstaclesByCell.set(`${x},${y}`, { rect: { x, y, width: sideDp, height: sideDp }, weight });
+    // The last column is always empty, so consecutive cell indexes are in one row.
+    const columnCount = Math.floor(region.width / sideDp) + 2;
+    const cellIndexes = new Set<number>();
+    for (const { x, y } of touches) {
+        cellIndexes.add(
+            Math.floor((y * region.height) / sideDp) * columnCount + Math.floor((x * region.width) / sideDp),
+        );
     }
-    return [...obstaclesByCell.values()];
+    return [...cellIndexes]
+        .filter(index => !cellIndexes.has(index - 1))
+        .map(firstIndex => {
+            let cellCount = 1;
+            while (cellIndexes.has(firstIndex + cellCount)) {
+                cellCount++;
+            }
+            const x = region.x + (firstIndex % columnCount) * sideDp;
+            const y = region.y + Math.floor(firstIndex / columnCount) * sideDp;
+            return { rect: { x, y, width: cellCount * sideDp, height: sideDp }, weight };
+        });
 }
 
 export function clampPosition({ x, y }: Point, size: Size, bounds: Rect): Point {

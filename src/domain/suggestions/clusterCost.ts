@@ -5,6 +5,7 @@ const PRIOR_SPREAD_DP = 12;
 /** Structure finer than this, such as coordinates rounded to the sensor pitch, does not separate clusters. */
 const RESOLUTION_DP = 4;
 const PRIOR_STRAY_COUNT = 1;
+const LOG_TWO_PI = Math.log(2 * Math.PI);
 
 export interface Cluster {
     moments: Moments;
@@ -13,7 +14,7 @@ export interface Cluster {
 
 /** Stirling's series; the error is below 0.003 for `value` >= 1. */
 function getLogGamma(value: number): number {
-    return (value - 0.5) * Math.log(value) - value + 0.5 * Math.log(2 * Math.PI) + 1 / (12 * value);
+    return (value - 0.5) * Math.log(value) - value + 0.5 * LOG_TWO_PI + 1 / (12 * value);
 }
 
 /**
@@ -28,7 +29,7 @@ export function createCluster(moments: Moments, screenArea: number): Cluster {
     const determinant = (scatterXX + addedScatter) * (scatterYY + addedScatter) - scatterXY ** 2;
     const cost =
         Math.log((screenArea * count) / priorScatter ** 2) +
-        (count - 1) * Math.log(2 * Math.PI) +
+        (count - 1) * LOG_TWO_PI +
         ((count + 1) / 2) * Math.log(determinant) -
         2 * getLogGamma(count);
     return { moments, cost };

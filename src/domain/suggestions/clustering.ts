@@ -4,6 +4,8 @@ import { combineMoments, getMoments, getPointMoments } from './moments';
 
 const INITIAL_CELL_SIZE_DP = 8;
 const CELL_GROWTH_FACTOR = 1.4;
+/** More cells than fit across any screen. */
+const MAX_COLUMN_COUNT = 4096;
 /** Merging takes cubic time in the number of initial clusters. */
 const MAX_INITIAL_CLUSTER_COUNT = 56;
 /** Favors one fault over two, because a sparse line has gaps by chance. It does not apply to single points. */
@@ -21,16 +23,22 @@ function groupPoints<Key>(points: readonly EvidencePoint[], getKey: (point: Evid
     const groups = new Map<Key, EvidencePoint[]>();
     for (const point of points) {
         const key = getKey(point);
-        const group = groups.get(key) ?? [];
-        group.push(point);
-        groups.set(key, group);
+        const group = groups.get(key);
+        if (group === undefined) {
+            groups.set(key, [point]);
+        } else {
+            group.push(point);
+        }
     }
     return [...groups.values()];
 }
 
 /** Groups `points` by the finest square grid on which they occupy at most MAX_INITIAL_CLUSTER_COUNT cells. */
 function groupByCell(points: readonly EvidencePoint[], cellSize: number): EvidencePoint[][] {
-    const groups = groupPoints(points, ({ x, y }) => `${Math.floor(x / cellSize)},${Math.floor(y / cellSize)}`);
+    const groups = groupPoints(
+        points,
+        ({ x, y }) => Math.floor(y / cellSize) * MAX_COLUMN_COUNT + Math.floor(x / cellSize),
+    );
     return groups.length > MAX_INITIAL_CLUSTER_COUNT ? groupByCell(points, cellSize * CELL_GROWTH_FACTOR) : groups;
 }
 

@@ -1,9 +1,10 @@
 import { exceedsMaxCoverage } from '../areaLimits';
-import { EPSILON, getUnionArea, type Rect, type Size } from '../geometry';
-import { type Contact, getContactShare, groupContacts } from './contacts';
+import { EPSILON, getUnionArea, type Point, type Rect, type Size } from '../geometry';
+import { groupContacts } from './contacts';
 import { computeFittedSuggestions, type FittedSuggestions } from './fittedSuggestions';
 import { computeGridSuggestions } from './gridSuggestions';
 import { MISS_COST } from './margins';
+import { getPointShare } from './pointCoverage';
 import type { InputSample, Recommendation, SuggestionResult } from './suggestionTypes';
 
 export type { InputSample, Recommendation, SuggestedRect, SuggestionResult } from './suggestionTypes';
@@ -28,21 +29,17 @@ function isFittedBetter(gainedContactShare: number, savedArea: number): boolean 
     return gainedContactShare > 0 || savedArea + MISS_COST * gainedContactShare > MIN_SAVED_AREA;
 }
 
-function chooseOutcome(
-    contacts: readonly Contact[],
-    grid: readonly Rect[],
-    fitted: FittedSuggestions,
-): DetectionOutcome {
+function chooseOutcome(starts: readonly Point[], grid: readonly Rect[], fitted: FittedSuggestions): DetectionOutcome {
     const gridArea = getUnionArea(grid);
     const isGridUsable = grid.length > 0 && !exceedsMaxCoverage(gridArea);
-    const gridShare = getContactShare(contacts, grid);
+    const gridShare = getPointShare(starts, grid);
     if (isGridUsable && gridShare >= SUFFICIENT_GRID_SHARE - EPSILON) {
         return 'grid';
     }
-    if (contacts.length >= MIN_SCATTERED_CONTACT_COUNT && fitted.explainedShare < MIN_EXPLAINED_SHARE) {
+    if (starts.length >= MIN_SCATTERED_CONTACT_COUNT && fitted.explainedShare < MIN_EXPLAINED_SHARE) {
         return 'scattered';
     }
-    const gainedContactShare = getContactShare(contacts, fitted.rects) - gridShare;
+    const gainedContactShare = getPointShare(starts, fitted.rects) - gridShare;
     if (isGridUsable && !isFittedBetter(gainedContactShare, gridArea - getUnionArea(fitted.rects))) {
         return 'grid';
     }
@@ -53,7 +50,9 @@ function analyzeSamples(samples: readonly InputSample[], usableSize: Size): Anal
     const contacts = groupContacts(samples);
     const grid = computeGridSuggestions(contacts, usableSize);
     const fitted = computeFittedSuggestions(contacts, usableSize);
-    return { grid, fitted: fitted.rects, outcome: chooseOutcome(contacts, grid, fitted) };
+    // Android delivers a whole gesture to the window under its 'down', so only the start of a contact is tested.
+    const starts = contacts.map(contact => contact.start);
+    return { grid, fitted: fitted.rects, outcome: chooseOutcome(starts, grid, fitted) };
 }
 
 /** Returns both lists of suggestions and the one to preselect. `usableSize` is in dp. */
@@ -67,9 +66,12 @@ export function areTouchesScattered(samples: readonly InputSample[], usableSize:
     return analyzeSamples(samples, usableSize).outcome === 'scattered';
 }
 
-/** Returns the share (0 to 1) of the contacts in `samples` that start inside `rects`; 0 without contacts. */
+/** Returns the share (0 to 1) of the downs in `samples` that are inside `rects`; 0 without downs. */
 export function getContainedShare(samples: readonly InputSample[], rects: readonly Rect[]): number {
-    return getContactShare(groupContacts(samples), rects);
+    return getPointShare(
+        samples.filter(sample => sample.action === 'down'),
+        rects,
+    );
 }
 
 /** True when both lists have rectangles and the regions that they cover are different enough to offer a choice. */

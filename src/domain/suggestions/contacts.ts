@@ -1,4 +1,4 @@
-import { containsPoint, type Point, type Rect } from '../geometry';
+import type { Point } from '../geometry';
 import type { InputSample } from './suggestionTypes';
 
 /** One pointer from its 'down' to its 'up'. */
@@ -71,16 +71,4 @@ export function groupContacts(samples: readonly InputSample[]): Contact[] {
         }
     }
     return contacts;
-}
-
-/** Android delivers a whole gesture to the window under its 'down', so only the start of a contact is tested. */
-export function getUncontainedContacts(contacts: readonly Contact[], rects: readonly Rect[]): readonly Contact[] {
-    return rects.reduce(
-        (remaining, rect) => remaining.filter(contact => !containsPoint(rect, contact.start)),
-        contacts,
-    );
-}
-
-export function getContactShare(contacts: readonly Contact[], rects: readonly Rect[]): number {
-    return contacts.length === 0 ? 0 : 1 - getUncontainedContacts(contacts, rects).length / contacts.length;
 }

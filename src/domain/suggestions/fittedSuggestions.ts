@@ -2,9 +2,10 @@ import { exceedsMaxCoverage } from '../areaLimits';
 import { containsPoint, getBoundingRect, getUnionArea, scaleRect, type Point, type Rect, type Size } from '../geometry';
 import { coverCluster, type FitContext, getMaxRectCount } from './clusterCover';
 import { findClusters } from './clustering';
-import { type Contact, getUncontainedContacts } from './contacts';
+import type { Contact } from './contacts';
 import { type EvidencePoint, getEvidencePoints } from './evidencePoints';
 import { MISS_COST } from './margins';
+import { getPointsOutside } from './pointCoverage';
 import { getRectArea } from './rectArea';
 import { MAX_SUGGESTION_COUNT, type SuggestedRect } from './suggestionTypes';
 
@@ -129,12 +130,12 @@ function countTouches(
     contacts: readonly Contact[],
     pathPoints: readonly Point[],
 ): SuggestedRect[] {
-    let remainingContacts = contacts;
+    let remainingStarts: readonly Point[] = contacts.map(contact => contact.start);
     return rects.map(rect => {
-        const previousCount = remainingContacts.length;
-        remainingContacts = getUncontainedContacts(remainingContacts, [rect]);
+        const previousCount = remainingStarts.length;
+        remainingStarts = getPointsOutside(remainingStarts, rect);
         const minimumCount = pathPoints.some(point => containsPoint(rect, point)) ? 1 : 0;
-        return { ...rect, touchCount: Math.max(previousCount - remainingContacts.length, minimumCount) };
+        return { ...rect, touchCount: Math.max(previousCount - remainingStarts.length, minimumCount) };
     });
 }
 
