@@ -120,7 +120,11 @@ export class RunStore extends ObservableStore<RunState> {
         if (previousRuns.some(({ id, status }) => id === run.id && status !== 'running')) {
             return writeSuggestions(run.id, suggestions);
         }
-        await this.writeContent(run.id, { samples, suggestions }, upsertRun(previousRuns, run).slice(0, MAX_RUN_COUNT));
+        // The state supplies the order, because a retried run may not be the newest.
+        const runs = this.getState().runs.flatMap(({ id }) =>
+            id === run.id ? [run] : previousRuns.filter(storedRun => storedRun.id === id),
+        );
+        await this.writeContent(run.id, { samples, suggestions }, runs);
         await Promise.allSettled([deleteOrphanKeys(this.storedRuns, previousRuns)]);
     }
 
