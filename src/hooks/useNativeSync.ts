@@ -1,20 +1,15 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect } from 'react';
 import { Dimensions } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { useErrorReporter } from './useErrorReporter';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useBlockingStatus } from './useStoreState';
 
-/** On API 26 and 27, `Settings.canDrawOverlays` lags a grant by up to 3 s. */
-const LAGGING_API_LEVELS = [26, 27];
-const PERMISSION_RECHECK_DELAY_MS = 3500;
-
 /** Keeps the stores equal to the native side while the app runs. Mount it once. */
 export function useNativeSync(): void {
-    const { blockingStore, configurationStore, noticeStore, deviceInfo } = useServices();
+    const { blockingStore, configurationStore, noticeStore } = useServices();
     const reportError = useErrorReporter();
     const { state, floatingX, floatingY } = useBlockingStatus();
-    const recheckTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
     const refreshStores = useCallback(() => {
         blockingStore.refreshSnapshot().catch(reportError);
@@ -33,17 +28,10 @@ export function useNativeSync(): void {
         return () => {
             stopObserving();
             dimensionsSubscription.remove();
-            clearTimeout(recheckTimer.current);
         };
     }, [blockingStore, configurationStore, noticeStore, refreshStores]);
 
-    useForegroundEffect(() => {
-        refreshStores();
-        if (LAGGING_API_LEVELS.includes(deviceInfo.apiLevel)) {
-            clearTimeout(recheckTimer.current);
-            recheckTimer.current = setTimeout(refreshStores, PERMISSION_RECHECK_DELAY_MS);
-        }
-    });
+    useForegroundEffect(refreshStores);
 
     useEffect(() => {
         const cached = configurationStore.getState().settings;
