@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DialogBackground } from './src/components/DialogBackground';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastProvider } from './src/components/Toast';
 import type { AppServices } from './src/context/loadServices';
@@ -23,7 +24,9 @@ function LoadedApp({ services }: { services: AppServices }): ReactNode {
             <HapticsContext value={performHaptic}>
                 <ThemeProvider preference={themePreference}>
                     <ToastProvider>
-                        <RootNavigator />
+                        <DialogBackground>
+                            <RootNavigator />
+                        </DialogBackground>
                     </ToastProvider>
                 </ThemeProvider>
             </HapticsContext>

@@ -5,7 +5,8 @@ import { DesktopFrame } from './preview/DesktopFrame';
 const MAX_PHONE_WIDTH = 600;
 
 const root = createRoot(document.getElementById('root')!);
-const isDesktop = (): boolean => window.innerWidth > MAX_PHONE_WIDTH;
+const isFrameless = new URLSearchParams(window.location.search).has('frameless');
+const isDesktop = (): boolean => !isFrameless && window.innerWidth > MAX_PHONE_WIDTH;
 const startedAsDesktop = isDesktop();
 
 window.addEventListener('resize', () => isDesktop() !== startedAsDesktop && window.location.reload());

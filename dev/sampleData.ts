@@ -2,7 +2,7 @@ import type { DisplayGeometry } from '../src/domain/displayGeometry';
 import type { Point, Rect } from '../src/domain/geometry';
 import { buildArea, buildRun, buildSamples } from './builders';
 import { getCurrentEpochDay } from './fake/deviceState';
-import { createSeed, type Seed } from './seed';
+import { createSeed, type Seed, type SeedOptions } from './seed';
 
 /** Where each simulated fault produces touches, in fractions of the usable region. */
 export const FAULT_REGIONS = {
@@ -30,7 +30,7 @@ export function createFaultPoints(kind: FaultKind, pointCount: number): Point[] 
 }
 
 /** Returns a phone that blocks two areas and has two weeks of counts and three earlier runs. */
-export function createSampleSeed(displayGeometry: DisplayGeometry): Seed {
+export function createSampleSeed(displayGeometry: DisplayGeometry, overrides: SeedOptions = {}): Seed {
     const getTimestamp = (daysAgo: number): string => new Date(Date.now() - daysAgo * DAY_MS).toISOString();
     const timestamps = { createdAt: getTimestamp(DAILY_COUNTS.length), updatedAt: getTimestamp(DAILY_COUNTS.length) };
     const areas = [
@@ -50,21 +50,22 @@ export function createSampleSeed(displayGeometry: DisplayGeometry): Seed {
         areas.map(({ id }, areaIndex) => {
             const count = Math.round(areaIndex === 0 ? dailyCount : dailyCount / 6);
             const epochDay = getCurrentEpochDay() - (DAILY_COUNTS.length - 1 - dayIndex);
-            return { epochDay, areaId: id, count, chargingCount: Math.round(count / 5) };
+            return { epochDay, areaId: id, count, chargingCount: Math.round(count * 0.82) };
         }),
     );
     const recordings = [
         {
             daysAgo: 1,
+            wasCharging: true,
             points: [
                 ...createFaultPoints('Edge', 78),
                 ...createFaultPoints('Spot', 28),
                 ...createFaultPoints('Corner', 18),
             ],
         },
-        { daysAgo: 6, points: createFaultPoints('Edge', 64) },
+        { daysAgo: 6, points: createFaultPoints('Edge', 22) },
         { daysAgo: 13, points: [] },
-    ].map(({ daysAgo, points }, index) => {
+    ].map(({ daysAgo, points, wasCharging = false }, index) => {
         const runId = `run-${index + 1}`;
         return {
             run: buildRun({
@@ -72,6 +73,7 @@ export function createSampleSeed(displayGeometry: DisplayGeometry): Seed {
                 durationSec: 300,
                 startedAt: getTimestamp(daysAgo),
                 touchCount: points.length,
+                wasCharging,
                 displayGeometry,
             }),
             samples: buildSamples(points, { runId, intervalMs: 2400 }),
@@ -84,5 +86,6 @@ export function createSampleSeed(displayGeometry: DisplayGeometry): Seed {
         state: 'active',
         runs: recordings.map(({ run }) => run),
         storage: Object.fromEntries(recordings.map(({ run, samples }) => [`samples:${run.id}`, samples])),
+        ...overrides,
     });
 }

@@ -22,11 +22,6 @@ function getButton(preview: Preview, name: string) {
     return preview.app.getByRole('button', { name, exact: true });
 }
 
-async function getButtonCenter(preview: Preview, name: string) {
-    const { x, y, width, height } = await getButton(preview, name).boundingBox();
-    return { x: x + width / 2, y: y + height / 2 };
-}
-
 async function openEditor(preview: Preview, areas = []) {
     await preview.openApp({ areas });
     await getButton(preview, areas.length > 0 ? 'Edit areas' : 'Draw area').click();
@@ -98,7 +93,7 @@ test('a drag lands on its target under 5 ghost taps a second and a stuck pointer
     }
     await touchscreen.releasePointer(3);
     await expect(getButton(preview, 'Undo')).toBeEnabled();
-    await touchscreen.tapPointer(3, await getButtonCenter(preview, 'Save'));
+    await touchscreen.tapPointer(3, await preview.getButtonCenter('Save'));
 
     expect(await readSavedRects(preview)).toEqual([{ ...BOX, x: 150, y: 550 }, STRIP]);
     expect((await preview.readStoredValue('areas'))[1]).toEqual(strip);
@@ -106,7 +101,7 @@ test('a drag lands on its target under 5 ghost taps a second and a stuck pointer
 
 test('a tap where the hidden toolbar was does nothing during a drag', async ({ preview, touchscreen }) => {
     await openEditor(preview, [buildAreaAt(BOX)]);
-    const deleteCenter = await getButtonCenter(preview, 'Delete');
+    const deleteCenter = await preview.getButtonCenter('Delete');
     await touchscreen.pressPointer(1, { x: 150, y: 450 });
     await touchscreen.movePointer(1, { x: 150, y: 550 });
     await expect(preview.app.getByTestId('editor-toolbar')).toHaveCSS('opacity', '0');
@@ -119,11 +114,11 @@ test('a tap where the hidden toolbar was does nothing during a drag', async ({ p
 test('a step button repeats while held beside a stuck pointer', async ({ preview, touchscreen }) => {
     await openEditor(preview, [buildAreaAt(BOX)]);
     await touchscreen.pressPointer(1, { x: 375, y: 700 });
-    await touchscreen.tapPointer(2, await getButtonCenter(preview, 'Adjust'));
-    await touchscreen.pressPointer(2, await getButtonCenter(preview, 'Decrease width'));
+    await touchscreen.tapPointer(2, await preview.getButtonCenter('Adjust'));
+    await touchscreen.pressPointer(2, await preview.getButtonCenter('Decrease width'));
     await expect(preview.app.getByLabel('width 24')).toBeVisible({ timeout: 20_000 });
     await touchscreen.releasePointer(2);
-    await touchscreen.tapPointer(2, await getButtonCenter(preview, 'Undo'));
+    await touchscreen.tapPointer(2, await preview.getButtonCenter('Undo'));
     await expect(preview.app.getByLabel('width 100')).toBeVisible();
 });
 
@@ -138,11 +133,11 @@ test('the toolbar follows a drag on its grip', async ({ preview }) => {
 for (const edge of ['top', 'bottom']) {
     test(`opening Adjust at the ${edge} does not move the toolbar's buttons`, async ({ preview }) => {
         await openEditor(preview, [buildAreaAt(edge === 'top' ? BOX : { ...BOX, y: 40, height: 420 })]);
-        const center = await getButtonCenter(preview, 'Adjust');
+        const center = await preview.getButtonCenter('Adjust');
         expect(center.y > 422).toBe(edge === 'bottom');
         await getButton(preview, 'Adjust').click();
         await getButton(preview, 'Increase top').click();
-        expect(await getButtonCenter(preview, 'Adjust')).toEqual(center);
+        expect(await preview.getButtonCenter('Adjust')).toEqual(center);
     });
 }
 
@@ -156,7 +151,7 @@ test('the discard dialog works beside a stuck pointer', async ({ preview, touchs
     await openEditor(preview);
     await preview.dragMouse({ x: 100, y: 500 }, { x: 220, y: 620 });
     await touchscreen.pressPointer(1, { x: 375, y: 700 });
-    await touchscreen.tapPointer(2, await getButtonCenter(preview, 'Discard'));
+    await touchscreen.tapPointer(2, await preview.getButtonCenter('Discard'));
     const confirmation = preview.app.getByRole('dialog').getByRole('button', { name: 'Discard' });
     await confirmation.click({ trial: true });
     const { x, y } = await confirmation.boundingBox();

@@ -215,3 +215,12 @@ test('a desktop window shows the app in a frame of phone size', async ({ page })
     await expect(app).toContainText('Stillglass');
     expect(await app.evaluate(() => [window.innerWidth, window.innerHeight])).toEqual([390, 844]);
 });
+
+test('the desktop page links to the app at the size of the window', async ({ page, preview }) => {
+    await page.setViewportSize({ width: 800, height: 1280 });
+    await page.goto('/');
+
+    await page.getByRole('link', { name: 'Use the whole window' }).click();
+
+    await expect(preview.app).toContainText('Stillglass');
+});

@@ -37,3 +37,12 @@ test('"Edit areas" opens the editor', async ({ preview }) => {
 
     await expect(preview.app.getByRole('button', { name: 'Save' })).toBeVisible();
 });
+
+test('Clear works while a pointer is stuck on the pad', async ({ preview, touchscreen }) => {
+    await touchscreen.pressPointer(0, POINT_OUTSIDE_AREA);
+    await expect(preview.app.getByText('1 touch got through')).toBeVisible();
+
+    await touchscreen.tapPointer(1, await preview.getButtonCenter('Clear'));
+
+    await expect(preview.app.getByText('0 touches got through')).toBeVisible();
+});

@@ -147,6 +147,30 @@ describe('ghost touches', () => {
         expect(getSelectedName()).toBe('Strip');
     });
 
+    test('a toast about an edit does not stay after Save', async () => {
+        await openEditor({ areas });
+        await dragPointer({ x: 30, y: 700 }, { x: 42, y: 712 });
+        await pressButton('Save');
+        expect(screen.queryByText(/too small to block/)).toBeNull();
+    });
+
+    test('quickly alternating between two areas selects each of them', async () => {
+        await openEditor({ areas });
+        for (const point of [GHOST_POINT, BOX_CENTER, GHOST_POINT, BOX_CENTER, GHOST_POINT]) {
+            await tapPointer(point);
+        }
+        expect(getSelectedName()).toBe('Strip');
+    });
+
+    test('a long press opens the menu after two taps on the same area', async () => {
+        await openEditor({ areas });
+        await tapPointer(BOX_CENTER);
+        await tapPointer(BOX_CENTER);
+        await sendPointer('Down', 0, BOX_CENTER);
+        await advanceTime(600);
+        expect(queryMenu()).toBeOnTheScreen();
+    });
+
     test('a burst of taps on one area does not take the selection back from the user', async () => {
         await openEditor({ areas });
         await tapPointer(GHOST_POINT);

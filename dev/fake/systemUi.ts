@@ -1,5 +1,6 @@
 import { getEnabledAreas } from '../../src/domain/blockArea';
 import { getUsableRect } from '../../src/domain/displayGeometry';
+import { formatQuantity } from '../../src/domain/formatting';
 import { createRectFromEdges, EPSILON, getIntersectionArea, type Rect, scaleRect } from '../../src/domain/geometry';
 import { isSamePanel } from '../../src/domain/reprojection';
 import type { Appearance } from '../../src/domain/settings';
@@ -24,15 +25,23 @@ export type NotificationAction = 'Pause' | 'Resume' | 'Open' | 'Turn off';
 
 export interface StatusNotification {
     title: string;
+    text?: string;
     actions: NotificationAction[];
 }
 
 const STATE_LABELS = { off: 'Off', paused: 'Paused', active: 'Active' } as const;
-const ALERT_TITLES = {
-    permissionLost: 'Permission needed',
-    crashed: 'Blocking stopped',
-    startRefused: 'Tap to resume blocking',
-} as const;
+/** The texts in this file follow android/app/src/main/res/values/strings.xml. */
+const ALERTS = {
+    permissionLost: {
+        title: 'Permission needed',
+        text: 'Blocking is off. Allow Stillglass to display over other apps, then turn it on again.',
+    },
+    crashed: { title: 'Blocking stopped unexpectedly', text: 'Open Stillglass to turn it back on.' },
+    startRefused: {
+        title: 'Blocking couldn’t start',
+        text: 'Android didn’t let it start in the background. Tap to resume.',
+    },
+};
 const BUTTON_SIZE_DP = 48;
 const BUTTON_CLEARANCE_DP = 24;
 
@@ -85,16 +94,27 @@ export function deriveTileState({ permissions, status }: DeviceState): TileState
     return permissions.overlay ? STATE_LABELS[status.state] : 'Unavailable';
 }
 
-export function deriveNotification({ permissions, settings, status }: DeviceState): StatusNotification | null {
+function getStatusText(deviceState: DeviceState): string {
+    const { state, resumeAtMs } = deviceState.status;
+    if (state === 'paused') {
+        return resumeAtMs === null ? 'The whole screen accepts touches.' : 'Blocking resumes when the timer ends.';
+    }
+    const areaCount = projectAreas(deviceState).length;
+    return areaCount === 0
+        ? 'Nothing is blocked here. Your areas are on another screen.'
+        : `${formatQuantity(areaCount, 'area is', 'areas are')} blocked.`;
+}
+
+export function deriveNotification(deviceState: DeviceState): StatusNotification | null {
+    const { permissions, settings, status } = deviceState;
     const { state, offReason } = status;
     if (!permissions.notifications) {
         return null;
     }
     if (state === 'off') {
-        return offReason === null || offReason === 'restarted'
-            ? null
-            : { title: ALERT_TITLES[offReason], actions: ['Open'] };
+        return offReason === null || offReason === 'restarted' ? null : { ...ALERTS[offReason], actions: ['Open'] };
     }
     const actions: NotificationAction[] = [state === 'active' ? 'Pause' : 'Resume', 'Open', 'Turn off'];
-    return { title: STATE_LABELS[state], actions: settings.notificationEnabled ? actions : [] };
+    const title = state === 'active' ? 'Blocking is on' : 'Paused';
+    return settings.notificationEnabled ? { title, text: getStatusText(deviceState), actions } : { title, actions: [] };
 }

@@ -28,6 +28,10 @@ export function DesktopFrame(): ReactElement {
                     <dd>The system Back button.</dd>
                     <dt>Reload</dt>
                     <dd>Restarts the app and keeps its data.</dd>
+                    <dt>
+                        <a href="?frameless">Use the whole window</a>
+                    </dt>
+                    <dd>Shows the app at tablet size.</dd>
                 </dl>
             </aside>
         </main>

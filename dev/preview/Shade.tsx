@@ -83,6 +83,7 @@ export function Shade({ onClose }: { onClose: () => void }): ReactElement {
                     <article className="card" aria-label="Notification">
                         <p>Stillglass</p>
                         <h3>{notification.title}</h3>
+                        <p>{notification.text}</p>
                         {status.resumeAtMs !== null && <ResumeCountdown resumeAtMs={status.resumeAtMs} />}
                         {notification.actions.map(action => (
                             <button key={action} onClick={() => tapAction(action)}>

@@ -21,12 +21,11 @@ Object.assign(globalThis, { REACT_NAVIGATION_DEVTOOLS: navigationContainers });
  * whether one consumed it. Paper and React Navigation do not subscribe to `BackHandler` in a browser.
  */
 export function dispatchBack(): boolean {
-    // An AppDialog's scroll content ends with a row of buttons, the first of which dismisses it.
-    const buttonRow = [...document.querySelectorAll('[role="dialog"] > * > * > :last-child')].at(-1);
-    if (buttonRow) {
+    const dismissButton = document.querySelector('[data-testid="dialog-dismiss"]');
+    if (dismissButton) {
         // gesture-handler's buttons ignore `click`, but respond to Enter.
         for (const type of ['keydown', 'keyup']) {
-            buttonRow.querySelector('button')?.dispatchEvent(new KeyboardEvent(type, { key: 'Enter', bubbles: true }));
+            dismissButton.dispatchEvent(new KeyboardEvent(type, { key: 'Enter', bubbles: true }));
         }
         return true;
     }

@@ -96,7 +96,7 @@ window.addEventListener('pagehide', () => fake.getCalls('clearData').length > 0 
 Object.defineProperty(document, 'visibilityState', { get: () => (foreground === 'app' ? 'visible' : 'hidden') });
 // For the browser console and for `page.evaluate`.
 Object.assign(window, { fakeOverlayControl: fake });
-window.history.replaceState(null, '', window.location.pathname);
+window.history.replaceState(null, '', window.location.pathname + window.location.search);
 window.addEventListener('resize', () => updateDisplay());
 updateDisplay();
 adoptDisplay();

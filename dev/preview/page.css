@@ -103,6 +103,10 @@ body {
         font-family: Inter-SemiBold;
     }
 
+    a {
+        color: var(--accent);
+    }
+
     p,
     dd {
         margin-left: 0;

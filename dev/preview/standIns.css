@@ -129,7 +129,7 @@
 
     .primary {
         min-height: 48px;
-        margin-top: 12px;
+        margin-top: auto;
         border-radius: 24px;
         background: var(--accent);
         color: var(--accent-label);

@@ -41,8 +41,24 @@ export class Preview {
         );
     }
 
-    async openAppWithSampleData() {
-        await this.loadSeed(createSampleSeed(createDisplayGeometry(this.page.viewportSize())));
+    async openAppWithSampleData(overrides: SeedOptions = {}) {
+        await this.loadSeed(createSampleSeed(createDisplayGeometry(this.page.viewportSize()), overrides));
+    }
+
+    /** Taps the app's first button whose name matches `name`; a string matches the start of the name. */
+    async tapButton(name: string | RegExp) {
+        const pattern = typeof name === 'string' ? new RegExp(`^${name}`) : name;
+        await this.app.getByRole('button', { name: pattern }).first().tap();
+    }
+
+    /** In whole dp, since the press animation adds floating-point error. */
+    async getButtonCenter(name: string) {
+        const { x, y, width, height } = await this.app.getByRole('button', { name, exact: true }).boundingBox();
+        return { x: Math.floor(x + width / 2), y: Math.floor(y + height / 2) };
+    }
+
+    async tapRadio(name: string) {
+        await this.app.getByRole('radio', { name }).tap();
     }
 
     async restartApp() {
@@ -121,7 +137,7 @@ export class Preview {
             },
             { ...storageEntries, [DEVICE_STORAGE_KEY]: JSON.stringify(deviceState) },
         );
-        await this.page.goto('/');
+        await this.page.goto('/?frameless');
         await this.waitForLaunch();
     }
 

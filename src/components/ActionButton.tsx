@@ -2,18 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { Animated, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Button } from 'react-native-paper';
+import { type ButtonEmphasis, getButtonColors } from '../theme/buttonColors';
 import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET, PRESSED_SCALE, SPACE } from '../theme/metrics';
-import type { ColorRole } from '../theme/palette';
 import { usePalette, useReducedMotion } from '../theme/ThemeProvider';
 import { TEXT_STYLES } from '../theme/typography';
+import { useHasRoomForIcons } from './useCompactLayout';
 import { usePendingAction } from './usePendingAction';
-
-const VARIANTS = {
-    primary: { mode: 'contained', background: 'accent', label: 'onAccent' },
-    secondary: { mode: 'outlined', background: 'raised', label: 'text' },
-    quiet: { mode: 'text', background: undefined, label: 'secondaryText' },
-    danger: { mode: 'contained', background: 'danger', label: 'onAccent' },
-} as const satisfies Record<string, { mode: string; background: ColorRole | undefined; label: ColorRole }>;
 
 const SMALL_HEIGHT = 40;
 const PRESS_DURATION_MS = 90;
@@ -22,7 +16,7 @@ export interface ActionButtonProps {
     label: string;
     /** Further taps are ignored while a returned promise is pending. */
     onPress: () => unknown;
-    variant?: keyof typeof VARIANTS;
+    variant?: ButtonEmphasis;
     icon?: LucideIcon;
     isSmall?: boolean;
     isDisabled?: boolean;
@@ -31,13 +25,13 @@ export interface ActionButtonProps {
 }
 
 export function ActionButton(props: ActionButtonProps): ReactNode {
-    const { label, onPress, variant = 'primary', icon: Icon, isSmall, isDisabled, accessibilityLabel, style } = props;
+    const { label, onPress, variant = 'primary', icon, isSmall, isDisabled, accessibilityLabel, style } = props;
     const palette = usePalette();
+    const Icon = useHasRoomForIcons() ? icon : undefined;
     const isMotionReduced = useReducedMotion();
     const { runAction } = usePendingAction(onPress);
     const [scale] = useState(() => new Animated.Value(1));
-    const { mode, background, label: labelColor } = VARIANTS[variant];
-    const backgroundColor = background ? palette[background] : 'transparent';
+    const { backgroundColor, borderColor, labelColor } = getButtonColors(palette, variant);
 
     function animateScale(toValue: number): void {
         if (!isMotionReduced) {
@@ -48,9 +42,9 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
     return (
         <Animated.View style={[style, { transform: [{ scale }] }]}>
             <Button
-                mode={mode}
+                mode={variant === 'quiet' ? 'text' : 'contained'}
                 buttonColor={backgroundColor}
-                textColor={palette[labelColor]}
+                textColor={labelColor}
                 icon={Icon && (({ color }) => <Icon color={color} size={isSmall ? 16 : 18} />)}
                 disabled={isDisabled}
                 accessibilityLabel={accessibilityLabel}
@@ -59,15 +53,12 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
                 onPress={runAction}
                 onPressIn={() => animateScale(PRESSED_SCALE)}
                 onPressOut={() => animateScale(1)}
-                style={[
-                    styles.button,
-                    { borderColor: variant === 'secondary' || isDisabled ? palette.border : backgroundColor },
-                ]}
+                style={[styles.button, { borderColor: isDisabled ? palette.border : borderColor }]}
                 contentStyle={isSmall ? styles.smallContent : styles.content}
                 labelStyle={[
                     isSmall ? TEXT_STYLES.captionStrong : TEXT_STYLES.button,
                     styles.label,
-                    Icon && (mode === 'text' ? styles.quietLabelAfterIcon : styles.labelAfterIcon),
+                    Icon && styles.labelAfterIcon,
                 ]}>
                 {label}
             </Button>
@@ -80,7 +71,6 @@ const styles = StyleSheet.create({
     content: { minHeight: MIN_TOUCH_TARGET },
     smallContent: { minHeight: SMALL_HEIGHT },
     label: { flexShrink: 1, marginHorizontal: SPACE.lg - 2, marginVertical: SPACE.sm },
-    // Paper gives its icon a negative end margin, which these margins make up for.
+    // Paper gives its icon a negative end margin, which this margin makes up for.
     labelAfterIcon: { marginLeft: 24 },
-    quietLabelAfterIcon: { marginLeft: 16 },
 });

@@ -8,10 +8,15 @@ import type { Tone } from '../theme/palette';
 import { usePalette } from '../theme/ThemeProvider';
 import type { ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
-import { DialogButton } from './DialogButton';
+import { useHiddenBackground } from './DialogBackground';
 import { EntryAnimation } from './EntryAnimation';
 import { IconSquare } from './IconSquare';
-import { useCompactLayout } from './useCompactLayout';
+import { MultiTouchTextButton } from './MultiTouchTextButton';
+import { TapShield } from './TapShield';
+import { useHasRoomForIcons } from './useCompactLayout';
+
+/** At normal font size. Two buttons share a row where both fit, which leaves room for the keyboard. */
+const MIN_BUTTON_WIDTH = 116;
 
 interface Props {
     icon: LucideIcon;
@@ -43,9 +48,11 @@ export function AppDialog(props: Props): ReactNode {
     const palette = usePalette();
     const insets = useSafeAreaInsets();
     const keyboardHeight = useKeyboardHeight();
-    const isCompact = useCompactLayout();
-    const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - keyboardHeight - 2 * SPACE.md;
-    const buttonStyle = isCompact ? undefined : styles.equalButton;
+    const hasRoomForIcons = useHasRoomForIcons();
+    const { height, fontScale } = useWindowDimensions();
+    const maxHeight = height - insets.top - insets.bottom - keyboardHeight - 2 * SPACE.md;
+    const buttonStyle = { flexBasis: MIN_BUTTON_WIDTH * fontScale, flexGrow: 1, flexShrink: 1 };
+    useHiddenBackground();
     return (
         <Portal>
             <Dialog
@@ -60,22 +67,23 @@ export function AppDialog(props: Props): ReactNode {
                     style={[styles.frame, { backgroundColor: palette.card, borderColor: palette.border, maxHeight }]}>
                     <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
                         <View style={styles.header}>
-                            <IconSquare icon={icon} tone={tone} size={40} />
+                            {hasRoomForIcons && <IconSquare icon={icon} tone={tone} size={40} />}
                             <AppText variant="heading" role="heading" style={styles.title}>
                                 {title}
                             </AppText>
                         </View>
                         {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
                         {children}
-                        <View style={[styles.buttons, !isCompact && styles.buttonRow]}>
-                            <DialogButton
+                        <View style={styles.buttons}>
+                            <MultiTouchTextButton
+                                testID="dialog-dismiss"
                                 variant="secondary"
                                 label={dismissLabel}
                                 onPress={onDismiss}
                                 style={buttonStyle}
                             />
                             {confirmation && (
-                                <DialogButton
+                                <MultiTouchTextButton
                                     {...confirmation}
                                     variant={tone === 'danger' ? 'danger' : 'primary'}
                                     style={buttonStyle}
@@ -83,6 +91,7 @@ export function AppDialog(props: Props): ReactNode {
                             )}
                         </View>
                     </ScrollView>
+                    <TapShield />
                 </EntryAnimation>
             </Dialog>
         </Portal>
@@ -102,7 +111,5 @@ const styles = StyleSheet.create({
     content: { gap: SPACE.md, padding: SPACE.xl },
     header: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md },
     title: { flex: 1 },
-    buttons: { gap: SPACE.sm, marginTop: SPACE.sm },
-    buttonRow: { flexDirection: 'row' },
-    equalButton: { flex: 1 },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.sm },
 });

@@ -5,9 +5,9 @@ import { DISABLED_OPACITY, MIN_TOUCH_TARGET, PRESSED_SCALE, RADII } from '../the
 import { TINT_OPACITY } from '../theme/palette';
 import { usePalette, useReducedMotion } from '../theme/ThemeProvider';
 
-interface Props extends Pick<
+export interface MultiTouchButtonProps extends Pick<
     TouchableProps,
-    'children' | 'style' | 'hitSlop' | 'delayLongPress' | 'onPressIn' | 'onPressOut' | 'onLongPress'
+    'children' | 'style' | 'hitSlop' | 'delayLongPress' | 'onPressIn' | 'onPressOut' | 'onLongPress' | 'testID'
 > {
     label: string;
     isDisabled?: boolean;
@@ -19,13 +19,14 @@ interface Props extends Pick<
  * A button that works while other pointers are down. On Android, React Native sends every pointer of a touch sequence
  * to the first pointer's target, so a stuck ghost touch disables `Pressable`; gesture-handler hit-tests each pointer.
  */
-export function MultiTouchButton({ label, isDisabled = false, isExpanded, style, ...props }: Props): ReactNode {
+export function MultiTouchButton(props: MultiTouchButtonProps): ReactNode {
+    const { label, isDisabled = false, isExpanded, style, ...touchableProps } = props;
     const palette = usePalette();
     const isMotionReduced = useReducedMotion();
     // Touchable is not a View, so it does not map `aria-*` and `accessibilityState` to each other.
     return (
         <Touchable
-            {...props}
+            {...touchableProps}
             accessible
             accessibilityRole="button"
             accessibilityLabel={label}

@@ -43,7 +43,10 @@ export function Page({ title, subtitle, onBack, headerAction, children }: Props)
                                     {title}
                                 </AppText>
                                 {subtitle !== undefined && (
-                                    <AppText variant="caption" color="secondaryText">
+                                    <AppText
+                                        variant="caption"
+                                        color="secondaryText"
+                                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                                         {subtitle}
                                     </AppText>
                                 )}

@@ -8,7 +8,7 @@ import type { Tone } from '../theme/palette';
 import { usePalette } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { IconSquare } from './IconSquare';
-import { useCompactLayout } from './useCompactLayout';
+import { useCompactLayout, useHasRoomForIcons } from './useCompactLayout';
 
 export interface RowProps extends AccessibilityProps {
     icon?: LucideIcon | number;
@@ -26,19 +26,24 @@ export function Row(props: RowProps): ReactNode {
     const { icon, tone, title, description, indicator, actions, onPress, ...accessibilityProps } = props;
     const palette = usePalette();
     const isCompact = useCompactLayout();
+    const hasRoomForIcons = useHasRoomForIcons();
     const actionBar = actions ? <View style={[styles.actions, isCompact && styles.below]}>{actions}</View> : null;
     const content = (
-        <View style={styles.row}>
-            {icon !== undefined && <IconSquare icon={icon} tone={tone} />}
+        <View style={[styles.row, isCompact && actionBar !== null && styles.stackedRow]}>
+            {icon !== undefined && (hasRoomForIcons || typeof icon === 'number') && (
+                <IconSquare icon={icon} tone={tone} />
+            )}
             <View style={styles.text}>
-                <AppText variant="rowTitle" color={tone === 'danger' ? 'danger' : 'text'}>
-                    {title}
-                </AppText>
-                {description !== undefined && (
-                    <AppText variant="caption" color="secondaryText">
-                        {description}
+                <View accessible={onPress === undefined} style={styles.lines}>
+                    <AppText variant="rowTitle" color={tone === 'danger' ? 'danger' : 'text'}>
+                        {title}
                     </AppText>
-                )}
+                    {description !== undefined && (
+                        <AppText variant="caption" color="secondaryText">
+                            {description}
+                        </AppText>
+                    )}
+                </View>
                 {isCompact && actionBar}
             </View>
             {!isCompact && actionBar}
@@ -63,7 +68,9 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACE.lg,
         paddingVertical: SPACE.md,
     },
-    text: { flex: 1, gap: 1 },
+    stackedRow: { alignItems: 'flex-start' },
+    text: { flex: 1 },
+    lines: { gap: 1 },
     actions: { alignItems: 'center', flexDirection: 'row', gap: SPACE.xs },
     below: { flexWrap: 'wrap', marginTop: SPACE.sm },
 });

@@ -10,6 +10,7 @@ import { MultiTouchButton } from './MultiTouchButton';
 const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 70;
 const NARROW_BUTTON_WIDTH = 40;
+const MAX_NARROW_FONT_SCALE = 1.15;
 
 type Direction = -1 | 1;
 
@@ -67,7 +68,8 @@ function StepButton({ direction, ...control }: Props & { direction: Direction })
 export function StepControl(props: Props): ReactNode {
     const { name, caption, valueText } = props;
     const palette = usePalette();
-    const textProps = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
+    const maxFontSizeMultiplier = caption === undefined ? MAX_CONTROL_FONT_SCALE : MAX_NARROW_FONT_SCALE;
+    const textProps = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier };
     return (
         <View style={[styles.control, { backgroundColor: palette.raised }]}>
             <StepButton {...props} direction={-1} />

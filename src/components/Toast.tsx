@@ -5,7 +5,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHaptics } from '../theme/haptics';
-import { MAX_CONTENT_WIDTH, RADII, SPACE } from '../theme/metrics';
+import { MAX_CONTENT_WIDTH, MAX_CONTROL_FONT_SCALE, RADII, SPACE } from '../theme/metrics';
 import { usePalette } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { EntryAnimation } from './EntryAnimation';
@@ -17,10 +17,15 @@ type ToastKind = 'information' | 'refusal';
 type ShowToast = (message: string, kind?: ToastKind) => void;
 
 const ToastContext = createContext<ShowToast>(() => {});
+const HideToastContext = createContext<() => void>(() => {});
 
 /** The message is also announced to screen readers, and a refusal gives haptic feedback. */
 export function useToast(): ShowToast {
     return useContext(ToastContext);
+}
+
+export function useHideToast(): () => void {
+    return useContext(HideToastContext);
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
@@ -40,25 +45,31 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         [performHaptic],
     );
 
+    const hideToast = useCallback(() => setToast(null), []);
+
     useEffect(() => {
         if (toast === null) {
             return undefined;
         }
         const durationMs = Math.max(MIN_DURATION_MS, toast.message.length * DURATION_PER_CHARACTER_MS);
-        const timer = setTimeout(() => setToast(null), durationMs);
+        const timer = setTimeout(hideToast, durationMs);
         return () => clearTimeout(timer);
-    }, [toast]);
+    }, [hideToast, toast]);
 
     const Icon = toast?.kind === 'refusal' ? CircleAlert : Info;
     return (
         <ToastContext value={showToast}>
-            {children}
+            <HideToastContext value={hideToast}>{children}</HideToastContext>
             {toast && (
                 <Portal key={toast.message}>
                     <View style={[styles.anchor, { bottom: insets.bottom + SPACE.lg }]}>
                         <EntryAnimation role="alert" style={[styles.toast, { backgroundColor: palette.text }]}>
                             <Icon color={palette.page} size={18} />
-                            <AppText variant="rowTitle" color="page" style={styles.message}>
+                            <AppText
+                                variant="rowTitle"
+                                color="page"
+                                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                                style={styles.message}>
                                 {toast.message}
                             </AppText>
                         </EntryAnimation>

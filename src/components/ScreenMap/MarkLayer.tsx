@@ -5,6 +5,8 @@ import { usePalette } from '../../theme/ThemeProvider';
 import { FONT_FAMILIES } from '../../theme/typography';
 
 const BADGE_RADIUS = 7;
+/** Suggestions whose middles are this close, as a fraction of the height, have their badges above or below. */
+const MAX_ROW_OFFSET = 0.05;
 
 export interface MapMark {
     /** Fractions of the usable region. */
@@ -14,14 +16,24 @@ export interface MapMark {
     number?: number;
 }
 
-/** A suggestion's badge lies beside it, on the side with more room, so that its touches stay visible. */
-function getBadgeCenter(rect: Rect, kind: MapMark['kind'], bounds: Rect): Point {
-    const centerX = rect.x + rect.width / 2;
-    const sideOffset = (rect.width / 2 + BADGE_RADIUS + 4) * (centerX < bounds.width / 2 ? 1 : -1);
+/** Returns the signed distance from the middle of an interval to a badge beside it, on the side with more room. */
+function getBadgeOffset(center: number, length: number, limit: number): number {
+    return (length / 2 + BADGE_RADIUS + 4) * (center < limit / 2 ? 1 : -1);
+}
+
+/** A suggestion's badge lies beside it, so that its touches stay visible. */
+function getBadgeCenter(rect: Rect, kind: MapMark['kind'], bounds: Rect, hasRowNeighbor: boolean): Point {
+    let x = rect.x + rect.width / 2;
+    let y = rect.y + rect.height / 2;
+    if (kind === 'suggestion' && (hasRowNeighbor || rect.width > bounds.width / 2)) {
+        y += getBadgeOffset(y, rect.height, bounds.height);
+    } else if (kind === 'suggestion') {
+        x += getBadgeOffset(x, rect.width, bounds.width);
+    }
     const margin = BADGE_RADIUS + 2;
     return {
-        x: clampNumber(kind === 'suggestion' ? centerX + sideOffset : centerX, margin, bounds.width - margin),
-        y: clampNumber(rect.y + rect.height / 2, BADGE_RADIUS, bounds.height - BADGE_RADIUS),
+        x: clampNumber(x, margin, bounds.width - margin),
+        y: clampNumber(y, BADGE_RADIUS, bounds.height - BADGE_RADIUS),
     };
 }
 
@@ -30,7 +42,14 @@ export function MarkLayer({ marks, usableRect }: { marks: readonly MapMark[]; us
     return marks.map(({ rect: fractions, kind, number }, index) => {
         const rect = scaleRect(fractions, usableRect);
         const color = kind === 'disabledArea' ? palette.secondaryText : palette.accent;
-        const badge = getBadgeCenter(rect, kind, usableRect);
+        const centerY = fractions.y + fractions.height / 2;
+        const hasRowNeighbor = marks.some(
+            (other, otherIndex) =>
+                otherIndex !== index &&
+                other.kind === 'suggestion' &&
+                Math.abs(other.rect.y + other.rect.height / 2 - centerY) < MAX_ROW_OFFSET,
+        );
+        const badge = getBadgeCenter(rect, kind, usableRect, hasRowNeighbor);
         return (
             <G key={index} transform={`translate(${usableRect.x} ${usableRect.y})`}>
                 <SvgRect

@@ -1,9 +1,8 @@
-import { type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenMap } from '../../components/ScreenMap/ScreenMap';
 import type { ScreenProps } from '../../constants/routes';
 import { createDraft, reprojectDraft } from '../../domain/editing/draft';
-import { createAreaObstacles, createTouchObstacles } from '../../domain/editing/placement';
 import { useRunTouches } from '../../hooks/useRunTouches';
 import { useAreas, useDisplayGeometry, useRuns, useStoreState } from '../../hooks/useStoreState';
 import { useSuspension } from '../../hooks/useSuspension';
@@ -18,6 +17,7 @@ import { TrackedSurface } from './TrackedSurface';
 import { useEditorExit } from './useEditorExit';
 import { useMapGestures } from './useMapGestures';
 import { useMapLayout } from './useMapLayout';
+import { useObstacles } from './useObstacles';
 import { useToolbarPlacement } from './useToolbarPlacement';
 
 export function AreaEditorScreen({ route }: ScreenProps<'AreaEditor'>): ReactNode {
@@ -37,11 +37,7 @@ export function AreaEditorScreen({ route }: ScreenProps<'AreaEditor'>): ReactNod
     const gestureListener = useMapGestures(store, layout);
     const { saveDraft, requestDiscard, discardDraft } = useEditorExit(store, returnsHomeOnSave);
 
-    const touchObstacles = useMemo(() => createTouchObstacles(touches, region), [touches, region]);
-    const obstacles = useMemo(
-        () => [...createAreaObstacles(areas, region), ...touchObstacles],
-        [areas, region, touchObstacles],
-    );
+    const obstacles = useObstacles(areas, touches, region);
     const placement = useToolbarPlacement(store, panelBounds, obstacles);
 
     useSuspension();

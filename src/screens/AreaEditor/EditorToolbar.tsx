@@ -83,7 +83,7 @@ export function EditorToolbar({ store, layout, placement, onSave, onDiscard }: P
                 revealedArea={section === 'adjust' ? selectedArea : undefined}>
                 {opensUpward && sectionContent}
                 <View style={[styles.row, styles.header, { borderColor: palette.border }]}>
-                    <TextButton label="Discard" isDisabled={isSaving} onPress={onDiscard} />
+                    <TextButton variant="secondary" label="Discard" isDisabled={isSaving} onPress={onDiscard} />
                     <View style={[styles.row, styles.history]}>
                         <IconButton
                             label="Undo"
@@ -98,7 +98,7 @@ export function EditorToolbar({ store, layout, placement, onSave, onDiscard }: P
                             onPress={() => store.updateDraft(redoEdit)}
                         />
                     </View>
-                    <TextButton isPrimary label="Save" isDisabled={isSaving} onPress={runSave} />
+                    <TextButton label="Save" isDisabled={isSaving} onPress={runSave} />
                 </View>
                 <View style={styles.row}>
                     <ToolButton

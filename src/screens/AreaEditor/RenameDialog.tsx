@@ -54,9 +54,11 @@ export function RenameDialog({ initialName, onRename, onDismiss }: Props): React
                     onChangeText={setText}
                     onSubmitEditing={submitName}
                 />
-                <AppText variant="caption" color={errorMessage ? 'danger' : 'secondaryText'} aria-live="polite">
-                    {errorMessage ?? `Up to ${MAX_AREA_NAME_LENGTH} characters.`}
-                </AppText>
+                <View accessible aria-live="polite">
+                    <AppText variant="caption" color={errorMessage ? 'danger' : 'secondaryText'}>
+                        {errorMessage ?? `Up to ${MAX_AREA_NAME_LENGTH} characters.`}
+                    </AppText>
+                </View>
             </View>
         </AppDialog>
     );

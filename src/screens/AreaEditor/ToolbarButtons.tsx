@@ -1,8 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { type ComponentProps, createContext, type ReactNode, useContext } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { MultiTouchButton } from '../../components/MultiTouchButton';
+import { MultiTouchIconButton, type MultiTouchIconButtonProps } from '../../components/MultiTouchIconButton';
+import { MultiTouchTextButton, type MultiTouchTextButtonProps } from '../../components/MultiTouchTextButton';
 import { MAX_CONTROL_FONT_SCALE, SPACE } from '../../theme/metrics';
 import type { ColorRole } from '../../theme/palette';
 import { usePalette } from '../../theme/ThemeProvider';
@@ -17,33 +18,16 @@ export const FITTED_TEXT_PROPS = {
     maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
 } as const;
 
-type ButtonProps = ComponentProps<typeof MultiTouchButton>;
-
-export function TextButton({ isPrimary, ...buttonProps }: ButtonProps & { isPrimary?: boolean }): ReactNode {
-    const palette = usePalette();
-    const colors = isPrimary
-        ? { backgroundColor: palette.accent, borderColor: palette.accent }
-        : { backgroundColor: palette.raised, borderColor: palette.border };
-    return (
-        <MultiTouchButton {...buttonProps} onPressIn={useContext(ToolbarPressContext)} style={[styles.text, colors]}>
-            <AppText {...FITTED_TEXT_PROPS} variant="captionStrong" color={isPrimary ? 'onAccent' : 'text'}>
-                {buttonProps.label}
-            </AppText>
-        </MultiTouchButton>
-    );
+export function TextButton(props: MultiTouchTextButtonProps): ReactNode {
+    return <MultiTouchTextButton {...props} isSmall onPressIn={useContext(ToolbarPressContext)} style={styles.text} />;
 }
 
-export function IconButton({ icon: Icon, ...buttonProps }: ButtonProps & { icon: LucideIcon }): ReactNode {
-    const palette = usePalette();
-    return (
-        <MultiTouchButton {...buttonProps} onPressIn={useContext(ToolbarPressContext)}>
-            <Icon color={palette.text} size={20} />
-        </MultiTouchButton>
-    );
+export function IconButton(props: MultiTouchIconButtonProps): ReactNode {
+    return <MultiTouchIconButton {...props} onPressIn={useContext(ToolbarPressContext)} />;
 }
 
 /** An icon above its label. It shares its row equally with its siblings. */
-export function ToolButton(props: ButtonProps & { icon: LucideIcon; color?: ColorRole }): ReactNode {
+export function ToolButton(props: MultiTouchIconButtonProps & { color?: ColorRole }): ReactNode {
     const { icon: Icon, color = 'text', style, ...buttonProps } = props;
     const palette = usePalette();
     const colorRole = buttonProps.isExpanded ? 'accent' : color;
@@ -58,6 +42,6 @@ export function ToolButton(props: ButtonProps & { icon: LucideIcon; color?: Colo
 }
 
 const styles = StyleSheet.create({
-    text: { borderWidth: 1, flexShrink: 1, paddingHorizontal: SPACE.lg - 2 },
-    tool: { flex: 1, gap: 2, paddingVertical: SPACE.sm - 1 },
+    text: { flexShrink: 1, minWidth: 64 },
+    tool: { flex: 1, gap: 2, paddingHorizontal: 2, paddingVertical: SPACE.sm - 1 },
 });

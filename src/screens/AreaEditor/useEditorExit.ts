@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
+import { useHideToast } from '../../components/Toast';
 import type { AppNavigation } from '../../constants/routes';
 import { areSameAreas, stampChangedAreas } from '../../domain/editing/draftAreas';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
@@ -20,6 +21,7 @@ export function useEditorExit(store: EditorStore, returnsHomeOnSave: boolean): E
     const savedAreas = useAreas();
     const updateAreas = useUpdateAreas();
     const reportError = useErrorReporter();
+    const hideToast = useHideToast();
     const areas = useStoreState(store, state => state.draft.areas);
     const hasOpenPanel = useStoreState(store, state => state.menu !== null || state.section !== null);
     const hasChanges = !areSameAreas(areas, savedAreas);
@@ -45,8 +47,13 @@ export function useEditorExit(store: EditorStore, returnsHomeOnSave: boolean): E
     }
 
     async function saveDraft(): Promise<void> {
+        if (isLeaving.current) {
+            return;
+        }
+        // A toast about an edit is hidden first, since the save may show its own.
+        hideToast();
         try {
-            if (hasChanges && !isLeaving.current) {
+            if (hasChanges) {
                 await updateAreas(previous => stampChangedAreas(store.getState().draft.areas, previous, new Date()));
             }
             leaveEditor(returnsHomeOnSave ? () => navigation.popTo('Home') : navigation.goBack);
@@ -56,6 +63,7 @@ export function useEditorExit(store: EditorStore, returnsHomeOnSave: boolean): E
     }
 
     function discardDraft(): void {
+        hideToast();
         leaveEditor(navigation.goBack);
     }
 

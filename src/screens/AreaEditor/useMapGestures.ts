@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useToast } from '../../components/Toast';
-import { hasMinimumSize, MIN_AREA_SIDE_DP } from '../../domain/areaLimits';
+import { hasMinimumSize } from '../../domain/areaLimits';
 import { BurstDetector } from '../../domain/editing/BurstDetector';
 import { getSelectedArea } from '../../domain/editing/draft';
 import type { DraftArea } from '../../domain/editing/draftAreas';
@@ -13,7 +13,7 @@ import type { EditorStore } from './EditorStore';
 import { useAreaActions } from './useAreaActions';
 import type { MapLayout } from './useMapLayout';
 
-const TOO_SMALL_MESSAGE = `That’s too small to block. Draw an area at least ${MIN_AREA_SIDE_DP} by ${MIN_AREA_SIDE_DP}.`;
+const TOO_SMALL_MESSAGE = 'That’s too small to block. Drag out a larger area, or use Add.';
 /** No long press is accepted this close to where a pointer was stuck. */
 const STUCK_RADIUS_DP = 24;
 
@@ -22,13 +22,24 @@ export function useMapGestures(store: EditorStore, { region, scale, usableSize }
     const showToast = useToast();
     const performHaptic = useHaptics();
     const { addArea, checkAreaCount } = useAreaActions(store);
-    const [burstDetector] = useState(() => new BurstDetector());
+    const [tapBursts] = useState(() => new BurstDetector());
+    const [longPressBursts] = useState(() => new BurstDetector());
+    // Only a tap on the selected area is redundant, so a user who alternates between areas is never taken for a fault.
+    const [retappedAreaIds] = useState(() => new Set<string>());
     const stuckPoints = useRef<Point[]>([]);
 
     const convertToRegion = ({ x, y }: Point): Point => ({ x: x - region.x, y: y - region.y });
     const convertToDisplayDp = ({ x, y }: Point): Point => ({ x: (x - region.x) / scale, y: (y - region.y) / scale });
     const findArea = (point: Point): DraftArea | undefined =>
         findAreaAt(convertToRegion(point), store.getState().draft.areas, region);
+
+    /** `areaId` is undefined for empty space. */
+    function isGhostTap(areaId: string | undefined): boolean {
+        if (areaId !== undefined && areaId === store.getState().draft.selectedAreaId) {
+            retappedAreaIds.add(areaId);
+        }
+        return tapBursts.recordTap(areaId, Date.now()) && (areaId === undefined || retappedAreaIds.has(areaId));
+    }
 
     return {
         onDragStart(origin) {
@@ -74,7 +85,7 @@ export function useMapGestures(store: EditorStore, { region, scale, usableSize }
         onDragStallChange: isStalled => store.setDragStalled(isStalled),
         onTap(point) {
             const area = findArea(point);
-            if (burstDetector.recordTap(area?.id, Date.now()) || store.getState().drag !== null) {
+            if (isGhostTap(area?.id) || store.getState().drag !== null) {
                 return;
             }
             store.setMenu(null);
@@ -85,7 +96,7 @@ export function useMapGestures(store: EditorStore, { region, scale, usableSize }
         onLongPressStart(point) {
             const area = findArea(point);
             const isAtFault = stuckPoints.current.some(stuckPoint => getDistance(stuckPoint, point) <= STUCK_RADIUS_DP);
-            if (area === undefined || isAtFault || burstDetector.recordTap(area.id, Date.now())) {
+            if (area === undefined || isAtFault || longPressBursts.recordTap(area.id, Date.now())) {
                 return false;
             }
             store.setMenu({ areaId: area.id, anchor: point });

@@ -3,30 +3,23 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { IconSquare } from '../../components/IconSquare';
+import { LoadingCard } from '../../components/LoadingCard';
 import { MessageCard } from '../../components/MessageCard';
 import { Page } from '../../components/Page';
 import type { ScreenProps } from '../../constants/routes';
 import { useWeekSummary } from '../../hooks/useWeekSummary';
-import { usePalette } from '../../theme/ThemeProvider';
 import { AdviceSection } from './AdviceSection';
 import { AreaShareSection } from './AreaShareSection';
 import { WeekCard } from './WeekCard';
 
 export function BlockedTouchesScreen({ navigation }: ScreenProps<'BlockedTouches'>): ReactNode {
-    const palette = usePalette();
     const { status, summary, reloadSummary } = useWeekSummary();
     return (
         <Page title="Blocked touches" subtitle="What your areas absorbed" onBack={navigation.goBack}>
-            {status === 'loading' && (
-                <Card>
-                    <ActivityIndicator aria-label="Loading the counts" color={palette.accent} />
-                </Card>
-            )}
+            {status === 'loading' && <LoadingCard label="Loading the counts" />}
             {status === 'failed' && (
                 <MessageCard
                     illustration={<IconSquare icon={TriangleAlert} tone="warning" size={56} />}

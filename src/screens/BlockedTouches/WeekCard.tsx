@@ -26,7 +26,7 @@ export function WeekCard({ summary }: { summary: WeekSummary }): ReactNode {
                 <View style={styles.total}>
                     <AppText variant="display">{formatCount(weekCount)}</AppText>
                     {weeklyChange !== null && (
-                        <AppText variant="caption" color={isRising ? 'warning' : 'secondaryText'}>
+                        <AppText variant="caption" color={isRising ? 'warning' : 'secondaryText'} style={styles.change}>
                             {describeChange(weeklyChange)}
                         </AppText>
                     )}
@@ -39,5 +39,6 @@ export function WeekCard({ summary }: { summary: WeekSummary }): ReactNode {
 
 const styles = StyleSheet.create({
     heading: { gap: SPACE.xs },
+    change: { flexShrink: 1 },
     total: { alignItems: 'baseline', columnGap: SPACE.sm, flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -69,7 +69,11 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                             {holdStartedAtMs === null ? 'Don’t touch the screen' : 'Keep holding to stop'}
                         </AppText>
                         {holdStartedAtMs === null ? (
-                            <AppText variant="caption" color="secondaryText" isCentered>
+                            <AppText
+                                variant="caption"
+                                color="secondaryText"
+                                isCentered
+                                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                                 {'To stop, hold two fingers for 3 seconds\nor press a volume button'}
                             </AppText>
                         ) : (

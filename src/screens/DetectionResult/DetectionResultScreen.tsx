@@ -1,10 +1,9 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import { Card } from '../../components/Card';
 import { IconSquare } from '../../components/IconSquare';
+import { LoadingCard } from '../../components/LoadingCard';
 import { MessageCard } from '../../components/MessageCard';
 import { Page } from '../../components/Page';
 import type { ScreenProps } from '../../constants/routes';
@@ -12,7 +11,6 @@ import type { DetectionRun } from '../../domain/detection/detectionRun';
 import { describeRun } from '../../domain/detection/runLabels';
 import { useRunResult } from '../../hooks/useRunResult';
 import { useRuns } from '../../hooks/useStoreState';
-import { usePalette } from '../../theme/ThemeProvider';
 import { EmptyResult } from './EmptyResult';
 import { ResultAdvice } from './ResultAdvice';
 import { ResultNotices } from './ResultNotices';
@@ -26,7 +24,6 @@ function getTitle(run: DetectionRun): string {
 }
 
 export function DetectionResultScreen({ navigation, route }: ScreenProps<'DetectionResult'>): ReactNode {
-    const palette = usePalette();
     const run = useRuns().find(({ id }) => id === route.params.runId);
     const { result, hasFailed, reloadResult } = useRunResult(run);
     const warningIcon = <IconSquare icon={TriangleAlert} tone="warning" size={56} />;
@@ -52,9 +49,7 @@ export function DetectionResultScreen({ navigation, route }: ScreenProps<'Detect
                     <ActionButton icon={RotateCcw} label="Try again" onPress={reloadResult} />
                 </MessageCard>
             ) : (
-                <Card>
-                    <ActivityIndicator aria-label="Loading the run" color={palette.accent} />
-                </Card>
+                <LoadingCard label="Loading the run" />
             );
         }
         if (run.touchCount === 0) {

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { SuggestionMethod } from '../../domain/detection/suggestion';
 import { formatPercent } from '../../domain/formatting';
-import { SPACE } from '../../theme/metrics';
+import { MAX_CONTROL_FONT_SCALE, SPACE } from '../../theme/metrics';
 import type { MethodSummary } from './useSuggestionList';
 
 const METHOD_LABELS: Record<SuggestionMethod, string> = { grid: 'Standard', fitted: 'Best fit' };
@@ -33,6 +33,7 @@ export function MethodPicker({ summaries, selectedMethod, onSelect }: Props): Re
                         <AppText
                             key={method}
                             variant="small"
+                            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                             color={method === selectedMethod ? 'text' : 'secondaryText'}
                             isCentered
                             aria-label={`${METHOD_LABELS[method]}: ${touchText}, ${screenText}`}

@@ -4,6 +4,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { StatusBadge } from '../../components/StatusBadge';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { formatPercent, formatTouchCount } from '../../domain/formatting';
 import { getBoundingRect, getUnionArea } from '../../domain/geometry';
 import { RADII, SPACE } from '../../theme/metrics';
@@ -69,6 +70,7 @@ export function SuggestionRow(props: Props): ReactNode {
     const { item, actions, canAccept, isCountEstimated } = props;
     const { number, name, suggestion, status } = item;
     const palette = usePalette();
+    const isCompact = useCompactLayout();
     const countText = `${isCountEstimated ? 'About ' : ''}${formatTouchCount(suggestion.touchCount)}`;
     const isIgnored = status.kind === 'ignored';
     const overlappedArea = status.kind === 'pending' && canAccept ? status.overlappedArea : undefined;
@@ -82,9 +84,9 @@ export function SuggestionRow(props: Props): ReactNode {
                 actions={renderControls(props)}
             />
             {overlappedArea && (
-                <View style={[styles.overlap, { backgroundColor: palette.page }]}>
+                <View style={[styles.overlap, !isCompact && styles.overlapRow, { backgroundColor: palette.page }]}>
                     <AppText variant="caption" color="secondaryText" style={styles.overlapText}>
-                        {`Overlaps “${overlappedArea.name}”. Extended, that area takes ${formatPercent(
+                        {`Overlaps “${overlappedArea.name}”. Extend that area instead and it covers ${formatPercent(
                             getUnionArea([getBoundingRect(overlappedArea, suggestion)]),
                         )} of the screen.`}
                     </AppText>
@@ -103,13 +105,12 @@ export function SuggestionRow(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
     overlap: {
-        alignItems: 'center',
         borderRadius: RADII.control,
-        flexDirection: 'row',
         gap: SPACE.md,
         marginBottom: SPACE.sm,
         marginHorizontal: SPACE.sm,
         padding: SPACE.sm,
     },
-    overlapText: { flex: 1, marginLeft: SPACE.xs },
+    overlapRow: { alignItems: 'center', flexDirection: 'row' },
+    overlapText: { flexGrow: 1, flexShrink: 1, marginLeft: SPACE.xs },
 });

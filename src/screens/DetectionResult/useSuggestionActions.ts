@@ -9,6 +9,7 @@ import type { BlockArea } from '../../domain/blockArea';
 import { createDetectedAreas, extendArea } from '../../domain/detection/detectedAreas';
 import type { DetectionRun } from '../../domain/detection/detectionRun';
 import { getSuggestionStatus } from '../../domain/detection/suggestionStatus';
+import { formatQuantity } from '../../domain/formatting';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useUpdateAreas } from '../../hooks/useUpdateAreas';
 import type { SuggestionItem, SuggestionList } from './useSuggestionList';
@@ -71,10 +72,15 @@ export function useSuggestionActions(run: DetectionRun, list: SuggestionList): S
         const newAreas = createDetectedAreas(rects, list.areas, new Date());
         await updateAreas(areas => [...areas, ...newAreas]);
         const disabledArea = newAreas.find(area => !area.enabled);
+        const remainingCount = list.items.filter(item => item.status.kind === 'pending').length - items.length;
         if (newAreas.length < items.length) {
             showToast(`Added ${newAreas.length} of ${items.length}. You can have up to ${MAX_AREA_COUNT} areas.`);
         } else if (disabledArea !== undefined) {
             showToast(`“${disabledArea.name}” was added disabled. ${ERROR_MESSAGES.COVERAGE_EXCEEDED}`);
+        } else if (remainingCount > 0) {
+            showToast(
+                `Added. ${formatQuantity(remainingCount, 'more suggestion is', 'more suggestions are')} waiting in the results.`,
+            );
         }
         return newAreas;
     }

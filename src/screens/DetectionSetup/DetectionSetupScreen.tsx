@@ -53,7 +53,7 @@ export function DetectionSetupScreen({ navigation, route }: ScreenProps<'Detecti
                 />
             )}
             <Card>
-                <RestingPhone height={isCompact ? 72 : 112} />
+                {!isCompact && <RestingPhone />}
                 <NumberedSteps steps={INSTRUCTIONS} />
             </Card>
             <Section title="Duration">

@@ -8,11 +8,11 @@ const ISOMETRIC_TRANSFORM = 'matrix(0.87 -0.4 0.87 0.55 0 0)';
 const PHONE_BODY = { x: -44, y: -70, width: 88, height: 140, rx: 13 };
 
 /** A phone that lies flat while a ghost touch ripples on it. */
-export function RestingPhone({ height }: { height: number }): ReactNode {
+export function RestingPhone(): ReactNode {
     const palette = usePalette();
     return (
         <View aria-hidden style={styles.frame}>
-            <Svg width={height * 1.7} height={height} viewBox="-102 -56 204 120">
+            <Svg width={190} height={112} viewBox="-102 -56 204 120">
                 <G transform={`translate(0 7) ${ISOMETRIC_TRANSFORM}`}>
                     <Rect {...PHONE_BODY} fill={palette.border} stroke={palette.border} strokeWidth={2} />
                 </G>

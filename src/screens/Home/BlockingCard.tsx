@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Layers from 'lucide-react-native/icons/layers';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -21,9 +22,10 @@ import type { BlockingState } from '../../domain/blockingStatus';
 import { getErrorCode } from '../../domain/errors';
 import { formatQuantity } from '../../domain/formatting';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
-import { useAreas, useBlockingStatus, useSetting } from '../../hooks/useStoreState';
+import { useAreas, useBlockingStatus, usePermission, useSetting } from '../../hooks/useStoreState';
 import { useHaptics } from '../../theme/haptics';
-import { SPACE } from '../../theme/metrics';
+import { MAX_CONTROL_FONT_SCALE, SPACE } from '../../theme/metrics';
+import { usePalette } from '../../theme/ThemeProvider';
 import { ResumeCountdown } from './ResumeCountdown';
 
 const STATE_STYLES = {
@@ -36,7 +38,9 @@ const STATE_STYLES = {
 export function BlockingCard({ onGrant }: { onGrant: () => void }): ReactNode {
     const navigation = useNavigation<AppNavigation>();
     const { blockingStore } = useServices();
-    const { state, resumeAtMs } = useBlockingStatus();
+    const { state, offReason, resumeAtMs } = useBlockingStatus();
+    const palette = usePalette();
+    const hasPermission = usePermission('overlay');
     const areas = useAreas();
     const appearance = useSetting('appearance');
     const reportError = useErrorReporter();
@@ -44,6 +48,9 @@ export function BlockingCard({ onGrant }: { onGrant: () => void }): ReactNode {
     const isCompact = useCompactLayout();
     const [refusal, setRefusal] = useState<'NO_PERMISSION' | 'NO_ENABLED_AREAS' | null>(null);
     const { icon, tone, title, label } = STATE_STYLES[state];
+    const enabledAreaCount = getEnabledAreas(areas).length;
+    // With an `offReason`, a notice above this card already offers to turn blocking on.
+    const isReadyToStart = state === 'off' && offReason === null && hasPermission && enabledAreaCount > 0;
 
     function selectState(nextState: BlockingState): void {
         blockingStore.requestState(nextState).catch((error: unknown) => {
@@ -67,16 +74,15 @@ export function BlockingCard({ onGrant }: { onGrant: () => void }): ReactNode {
     }
 
     return (
-        <Card>
+        <Card borderColor={isReadyToStart ? 'accent' : 'border'}>
             <View style={styles.summary}>
                 <IconSquare icon={icon} tone={tone} size={40} />
                 <View style={styles.text}>
-                    <AppText variant="rowTitle" aria-live="polite">
-                        {title}
-                    </AppText>
+                    <View accessible aria-live="polite">
+                        <AppText variant="rowTitle">{title}</AppText>
+                    </View>
                     <AppText variant="caption" color="secondaryText">
-                        {formatQuantity(getEnabledAreas(areas).length, 'area', 'areas')} enabled ·{' '}
-                        {APPEARANCE_LABELS[appearance]}
+                        {formatQuantity(enabledAreaCount, 'area', 'areas')} enabled · {APPEARANCE_LABELS[appearance]}
                     </AppText>
                     {resumeAtMs !== null && <ResumeCountdown key={resumeAtMs} resumeAtMs={resumeAtMs} />}
                 </View>
@@ -92,10 +98,22 @@ export function BlockingCard({ onGrant }: { onGrant: () => void }): ReactNode {
                     { value: 'active', label: 'Active', fill: 'accent' },
                 ]}
             />
+            {isReadyToStart && (
+                <View style={styles.prompt}>
+                    <AppText
+                        variant="captionStrong"
+                        color="accent"
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                        style={styles.promptText}>
+                        Choose Active to start blocking
+                    </AppText>
+                    <ArrowUp color={palette.accent} size={16} />
+                </View>
+            )}
             {refusal === 'NO_PERMISSION' && (
                 <AppDialog
                     icon={Layers}
-                    title="Allow it first"
+                    title="Blocking needs a permission"
                     message="Stillglass can only block touches if it may display over other apps."
                     onDismiss={() => setRefusal(null)}
                     confirmation={{ label: 'Grant', onPress: applyFix }}
@@ -121,4 +139,7 @@ export function BlockingCard({ onGrant }: { onGrant: () => void }): ReactNode {
 const styles = StyleSheet.create({
     summary: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md },
     text: { flex: 1, gap: 1 },
+    // The arrow lies under the middle of the last of the three segments.
+    prompt: { alignItems: 'center', flexDirection: 'row', gap: SPACE.sm, marginTop: -SPACE.xs, paddingRight: '14%' },
+    promptText: { flex: 1, textAlign: 'right' },
 });

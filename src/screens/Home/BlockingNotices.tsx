@@ -25,10 +25,8 @@ interface Props {
 export function BlockingNotices({ onRequestPermission }: Props): ReactNode {
     const navigation = useNavigation<AppNavigation>();
     const { blockingStore, configurationStore } = useServices();
-    const { state, offReason } = useBlockingStatus();
+    const { offReason } = useBlockingStatus();
     const hasOverlayPermission = usePermission('overlay');
-    const hasNotificationPermission = usePermission('notifications');
-    const isNotificationEnabled = useSetting('notificationEnabled');
     const isOtherPanel = useStoreState(configurationStore, configuration => configuration.isOtherPanel);
     const reportError = useErrorReporter();
 
@@ -65,15 +63,23 @@ export function BlockingNotices({ onRequestPermission }: Props): ReactNode {
             />
         );
     }
-    if (state !== 'off' && isNotificationEnabled && !hasNotificationPermission) {
-        return (
-            <NoticeCard
-                icon={BellOff}
-                title="Notifications are off"
-                message="Allow them to pause and resume from any app."
-                action={{ label: 'Allow', onPress: () => onRequestPermission('notifications') }}
-            />
-        );
-    }
     return null;
+}
+
+/** Belongs below the master switch: it appears when blocking starts, and must not move the switch from under a finger. */
+export function NotificationNotice({ onRequestPermission }: Props): ReactNode {
+    const { state } = useBlockingStatus();
+    const hasPermission = usePermission('notifications');
+    const isNotificationEnabled = useSetting('notificationEnabled');
+    if (state === 'off' || hasPermission || !isNotificationEnabled) {
+        return null;
+    }
+    return (
+        <NoticeCard
+            icon={BellOff}
+            title="Notifications are off"
+            message="Allow them to pause and resume from any app."
+            action={{ label: 'Allow', onPress: () => onRequestPermission('notifications') }}
+        />
+    );
 }

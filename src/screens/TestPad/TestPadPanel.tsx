@@ -4,10 +4,10 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { HeaderButton } from '../../components/HeaderButton';
+import { MultiTouchIconButton } from '../../components/MultiTouchIconButton';
+import { MultiTouchTextButton } from '../../components/MultiTouchTextButton';
 import { useServices } from '../../context/ServicesContext';
 import { getEnabledAreas } from '../../domain/blockArea';
 import { formatTouchCount } from '../../domain/formatting';
@@ -53,7 +53,7 @@ export function TestPadPanel({ touchCount, hasSwipeCrossedArea, onClear, onEdit,
     return (
         <Card style={[styles.panel, isAtTop ? { top: insets.top + SPACE.md } : { bottom: insets.bottom + SPACE.md }]}>
             <View style={styles.header}>
-                <HeaderButton icon={ArrowLeft} label="Back" onPress={onBack} />
+                <MultiTouchIconButton icon={ArrowLeft} label="Back" onPress={onBack} />
                 <View style={styles.titles}>
                     <AppText variant="heading" role="heading" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                         Test blocking
@@ -62,7 +62,7 @@ export function TestPadPanel({ touchCount, hasSwipeCrossedArea, onClear, onEdit,
                         {formatTouchCount(touchCount)} got through
                     </AppText>
                 </View>
-                <HeaderButton
+                <MultiTouchIconButton
                     icon={isAtTop ? ArrowDownToLine : ArrowUpToLine}
                     label={isAtTop ? 'Move panel to the bottom' : 'Move panel to the top'}
                     onPress={() => setIsAtTop(!isAtTop)}
@@ -75,10 +75,22 @@ export function TestPadPanel({ touchCount, hasSwipeCrossedArea, onClear, onEdit,
                 {getInstruction(isActive, hasSwipeCrossedArea)}
             </AppText>
             <View style={styles.buttons}>
-                <ActionButton isSmall variant="secondary" label="Clear" onPress={onClear} style={styles.button} />
-                <ActionButton isSmall variant="secondary" label="Edit areas" onPress={onEdit} style={styles.button} />
+                <MultiTouchTextButton
+                    isSmall
+                    variant="secondary"
+                    label="Clear"
+                    onPress={onClear}
+                    style={styles.button}
+                />
+                <MultiTouchTextButton
+                    isSmall
+                    variant="secondary"
+                    label="Edit areas"
+                    onPress={onEdit}
+                    style={styles.button}
+                />
                 {!isActive && enabledAreas.length > 0 && (
-                    <ActionButton
+                    <MultiTouchTextButton
                         isSmall
                         label="Turn on"
                         onPress={() => blockingStore.requestState('active').catch(reportError)}
