@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import './preview/browserWarnings';
+import './preview/clickThrough';
 import { DesktopFrame } from './preview/DesktopFrame';
 
 const MAX_PHONE_WIDTH = 600;

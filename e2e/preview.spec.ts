@@ -224,3 +224,25 @@ test('the desktop page links to the app at the size of the window', async ({ pag
 
     await expect(preview.app).toContainText('Stillglass');
 });
+
+test('a touch that closes a dialog does not press the button behind it', async ({ page, preview }) => {
+    await page.setViewportSize({ width: 800, height: 1280 });
+    await preview.openApp();
+    await preview.tapRadio('Active');
+
+    await preview.tapButton('Cancel');
+
+    await preview.tapRadio('Paused');
+    await expect(preview.app.getByText(/nothing to pause/)).toBeVisible();
+});
+
+test('a touch on Rename leaves the name field focused', async ({ preview }) => {
+    await preview.openApp({ areas: [buildArea()] });
+    await preview.tapButton('Edit areas');
+    await preview.tapButton('Adjust');
+
+    await preview.tapButton('Rename');
+
+    await preview.app.getByRole('button', { name: 'Cancel' }).hover();
+    await expect(preview.app.getByRole('textbox')).toBeFocused();
+});

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET, RADII } from '../theme/metrics';
+import { MAX_CONTROL_FONT_SCALE, MAX_NARROW_FONT_SCALE, MIN_TOUCH_TARGET, RADII } from '../theme/metrics';
 import { usePalette } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { MultiTouchButton } from './MultiTouchButton';
@@ -10,7 +10,6 @@ import { MultiTouchButton } from './MultiTouchButton';
 const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 70;
 const NARROW_BUTTON_WIDTH = 40;
-const MAX_NARROW_FONT_SCALE = 1.15;
 
 type Direction = -1 | 1;
 

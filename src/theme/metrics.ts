@@ -11,6 +11,8 @@ export const DISABLED_OPACITY = 0.45;
 
 /** Labels in controls of fixed width stop growing here, so that they are not cut off at 200% font size. */
 export const MAX_CONTROL_FONT_SCALE = 1.4;
+/** The same for the narrowest controls, of which the editor's toolbar has four or five in a row. */
+export const MAX_NARROW_FONT_SCALE = 1.15;
 
 /** For dialogs and the editor panel only. */
 export const FLOATING_SHADOW = '0 8px 24px rgba(0, 0, 0, 0.22)';

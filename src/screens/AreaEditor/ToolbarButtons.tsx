@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { MultiTouchButton } from '../../components/MultiTouchButton';
 import { MultiTouchIconButton, type MultiTouchIconButtonProps } from '../../components/MultiTouchIconButton';
 import { MultiTouchTextButton, type MultiTouchTextButtonProps } from '../../components/MultiTouchTextButton';
-import { MAX_CONTROL_FONT_SCALE, SPACE } from '../../theme/metrics';
+import { MAX_NARROW_FONT_SCALE, SPACE } from '../../theme/metrics';
 import type { ColorRole } from '../../theme/palette';
 import { usePalette } from '../../theme/ThemeProvider';
 
@@ -15,7 +15,7 @@ export const ToolbarPressContext = createContext<() => void>(() => {});
 export const FITTED_TEXT_PROPS = {
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
-    maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_NARROW_FONT_SCALE,
 } as const;
 
 export function TextButton(props: MultiTouchTextButtonProps): ReactNode {
