@@ -1,9 +1,5 @@
 import { hasMinimumSize } from '../../src/domain/areaLimits';
-import {
-    areTouchesScattered,
-    computeSuggestions,
-    type InputSample,
-} from '../../src/domain/suggestions/computeSuggestions';
+import { computeSuggestions, type InputSample } from '../../src/domain/suggestions/computeSuggestions';
 import {
     createHold,
     createLinePoints,
@@ -54,10 +50,9 @@ test.each(CORNERS)('five taps within 15 dp near the corner %i, %i give one sugge
     expect(successCount / trialCount).toBeGreaterThanOrEqual(0.99);
 });
 
-test.each([1, 2, 3, 4, 5])('200 touches over the whole screen are scattered and get no suggestion (seed %i)', seed => {
+test.each([1, 2, 3, 4, 5])('200 touches over the whole screen get no suggestion (seed %i)', seed => {
     const samples = createTaps(createUniformPoints(200, undefined, seed));
     expect(computeRecommendedRects(samples)).toEqual([]);
-    expect(areTouchesScattered(samples, USABLE_SIZE)).toBe(true);
 });
 
 describe('the result is unchanged by', () => {

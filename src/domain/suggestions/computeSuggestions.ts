@@ -18,18 +18,16 @@ const MIN_SAVED_AREA = 0.05;
 /** Intersection over union of the regions that two lists cover. */
 const MIN_EQUIVALENT_OVERLAP = 0.8;
 
-type DetectionOutcome = Recommendation | 'scattered';
-
-interface Analysis extends Omit<SuggestionResult, 'recommended'> {
-    outcome: DetectionOutcome;
-}
-
 /** Both parameters are positive when the fitted list is ahead of the grid's. */
 function isFittedBetter(gainedContactShare: number, savedArea: number): boolean {
     return gainedContactShare > 0 || savedArea + MISS_COST * gainedContactShare > MIN_SAVED_AREA;
 }
 
-function chooseOutcome(starts: readonly Point[], grid: readonly Rect[], fitted: FittedSuggestions): DetectionOutcome {
+function chooseRecommendation(
+    starts: readonly Point[],
+    grid: readonly Rect[],
+    fitted: FittedSuggestions,
+): Recommendation {
     const gridArea = getUnionArea(grid);
     const isGridUsable = grid.length > 0 && !exceedsMaxCoverage(gridArea);
     const gridShare = getPointShare(starts, grid);
@@ -37,7 +35,7 @@ function chooseOutcome(starts: readonly Point[], grid: readonly Rect[], fitted: 
         return 'grid';
     }
     if (starts.length >= MIN_SCATTERED_CONTACT_COUNT && fitted.explainedShare < MIN_EXPLAINED_SHARE) {
-        return 'scattered';
+        return 'none';
     }
     const gainedContactShare = getPointShare(starts, fitted.rects) - gridShare;
     if (isGridUsable && !isFittedBetter(gainedContactShare, gridArea - getUnionArea(fitted.rects))) {
@@ -46,24 +44,19 @@ function chooseOutcome(starts: readonly Point[], grid: readonly Rect[], fitted: 
     return fitted.rects.length > 0 ? 'fitted' : 'none';
 }
 
-function analyzeSamples(samples: readonly InputSample[], usableSize: Size): Analysis {
+/** Returns both lists of suggestions and the one to preselect. `usableSize` is in dp. */
+export function computeSuggestions(samples: readonly InputSample[], usableSize: Size): SuggestionResult {
     const contacts = groupContacts(samples);
     const grid = computeGridSuggestions(contacts, usableSize);
     const fitted = computeFittedSuggestions(contacts, usableSize);
     // Android delivers a whole gesture to the window under its 'down', so only the start of a contact is tested.
     const starts = contacts.map(contact => contact.start);
-    return { grid, fitted: fitted.rects, outcome: chooseOutcome(starts, grid, fitted) };
+    return { grid, fitted: fitted.rects, recommended: chooseRecommendation(starts, grid, fitted) };
 }
 
-/** Returns both lists of suggestions and the one to preselect. `usableSize` is in dp. */
-export function computeSuggestions(samples: readonly InputSample[], usableSize: Size): SuggestionResult {
-    const { grid, fitted, outcome } = analyzeSamples(samples, usableSize);
-    return { grid, fitted, recommended: outcome === 'scattered' ? 'none' : outcome };
-}
-
-/** True when `recommended` is 'none' because the touches are all over the screen. Costs one full computation. */
-export function areTouchesScattered(samples: readonly InputSample[], usableSize: Size): boolean {
-    return analyzeSamples(samples, usableSize).outcome === 'scattered';
+/** Tells the two reasons for `recommended: 'none'` apart: touches all over the screen, or too few to form a patch. */
+export function areTouchesScattered(contactCount: number): boolean {
+    return contactCount >= MIN_SCATTERED_CONTACT_COUNT;
 }
 
 /** Returns the share (0 to 1) of the downs in `samples` that are inside `rects`; 0 without downs. */

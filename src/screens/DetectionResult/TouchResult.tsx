@@ -9,7 +9,6 @@ import type { AppNavigation } from '../../constants/routes';
 import type { RunResult } from '../../context/RunStore';
 import type { DetectionRun } from '../../domain/detection/detectionRun';
 import { getDowns } from '../../domain/detection/touchSample';
-import { getUsableRect } from '../../domain/displayGeometry';
 import { areTouchesScattered } from '../../domain/suggestions/computeSuggestions';
 import { HeatMapCard } from './HeatMapCard';
 import { ResultAdvice } from './ResultAdvice';
@@ -23,10 +22,7 @@ export function TouchResult({ run, result }: { run: DetectionRun; result: RunRes
     const list = useSuggestionList(run, result);
     const hasSuggestions = result.suggestions.length > 0;
     const isCountEstimated = useMemo(() => getDowns(samples).length < run.touchCount, [run, samples]);
-    const isScattered = useMemo(
-        () => !hasSuggestions && areTouchesScattered(samples, getUsableRect(run.displayGeometry)),
-        [hasSuggestions, run, samples],
-    );
+    const isScattered = !hasSuggestions && areTouchesScattered(run.touchCount);
     const advice = <ResultAdvice run={run} isScattered={isScattered} />;
     const heatMap = <HeatMapCard run={run} samples={samples} list={list} />;
 
