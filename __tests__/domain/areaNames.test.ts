@@ -4,6 +4,8 @@ const RIGHT_STRIP = { x: 0.9, y: 0.1, width: 0.1, height: 0.8 };
 
 test.each([
     [RIGHT_STRIP, 'Right edge'],
+    [{ x: 0.9, y: 0.2, width: 0.1, height: 0.4 }, 'Right edge'],
+    [{ x: 0.25, y: 0.35, width: 0.5, height: 0.3 }, 'Center'],
     [{ x: 0, y: 0, width: 1, height: 0.05 }, 'Top edge'],
     [{ x: 0, y: 0.45, width: 1, height: 0.1 }, 'Middle row'],
     [{ x: 0.15, y: 0, width: 0.1, height: 1 }, 'Left column'],

@@ -94,3 +94,15 @@ test('storage faults', async ({ page, preview, saveScreenshot }) => {
     await endRun(page, preview);
     await saveScreenshot('result-unsaved');
 });
+
+test('a failed read', async ({ page, preview, saveScreenshot }) => {
+    await preview.openApp({ runs: [buildRun({ touchCount: 9 })] });
+    await preview.tapButton('Find ghost touches');
+    await page.evaluate(() => {
+        Storage.prototype.getItem = key => {
+            throw new Error(`Simulated read failure for ${key}`);
+        };
+    });
+    await preview.tapButton('9 touches');
+    await saveScreenshot('result-failed');
+});

@@ -1,3 +1,4 @@
+import { createDisplayGeometry } from '../../dev/fake/deviceState';
 import { buildArea, buildAreas } from '../support';
 import { ALL_PAGES, test } from './screenshotTest';
 
@@ -54,8 +55,12 @@ test('Home notices', async ({ preview, saveScreenshot }) => {
         await preview.openApp({ areas, offReason });
         await saveScreenshot(`home-notice-${offReason}`);
     }
-    await preview.openApp({ areas, storage: { areas: '[{', runs: '[{' } });
+    await preview.openApp({ areas, storage: { areas: '[{', runs: '[{' }, settings: { tintOpacity: 9 } });
     await saveScreenshot('home-damaged-data');
+    await preview.openApp({ areas, storage: { displayGeometry: createDisplayGeometry({ width: 700, height: 740 }) } });
+    await saveScreenshot('home-other-panel');
+    await preview.tapButton('Find ghost touches');
+    await saveScreenshot('detection-other-panel');
     const [firstArea, ...otherAreas] = buildAreas(10);
     await preview.openApp({ areas: [{ ...firstArea, name: 'W'.repeat(30), enabled: false }, ...otherAreas] });
     await saveScreenshot('home-ten-areas', ALL_PAGES);

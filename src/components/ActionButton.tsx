@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { Animated, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Button } from 'react-native-paper';
+import type { Point } from '../domain/geometry';
 import { type ButtonEmphasis, getButtonColors } from '../theme/buttonColors';
 import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET, PRESSED_SCALE, SPACE } from '../theme/metrics';
 import { usePalette, useReducedMotion } from '../theme/ThemeProvider';
@@ -16,6 +17,8 @@ export interface ActionButtonProps {
     label: string;
     /** Further taps are ignored while a returned promise is pending. */
     onPress: () => unknown;
+    /** Receives the position of the touch in dp of the window. */
+    onPressIn?: (position: Point) => void;
     variant?: ButtonEmphasis;
     icon?: LucideIcon;
     isSmall?: boolean;
@@ -51,7 +54,10 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
                 maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 hitSlop={isSmall ? (MIN_TOUCH_TARGET - SMALL_HEIGHT) / 2 : 0}
                 onPress={runAction}
-                onPressIn={() => animateScale(PRESSED_SCALE)}
+                onPressIn={({ nativeEvent }) => {
+                    animateScale(PRESSED_SCALE);
+                    props.onPressIn?.({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+                }}
                 onPressOut={() => animateScale(1)}
                 style={[styles.button, { borderColor: isDisabled ? palette.border : borderColor }]}
                 contentStyle={isSmall ? styles.smallContent : styles.content}

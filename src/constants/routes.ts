@@ -1,5 +1,6 @@
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CaptureDurationSec } from '../domain/detection/detectionRun';
+import type { Point } from '../domain/geometry';
 import type { TipId } from './tips';
 
 export interface AreaEditorParams {
@@ -15,7 +16,8 @@ export type RouteParams = {
     Home: undefined;
     AreaEditor: AreaEditorParams | undefined;
     DetectionSetup: { durationSec: CaptureDurationSec } | undefined;
-    Capture: { durationSec: CaptureDurationSec };
+    /** `startTapPosition` is where Start was tapped, in dp of the display. */
+    Capture: { durationSec: CaptureDurationSec; startTapPosition?: Point };
     DetectionResult: { runId: string };
     TestPad: undefined;
     BlockedTouches: undefined;

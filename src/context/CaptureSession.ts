@@ -6,7 +6,9 @@ import {
     type DetectionRun,
 } from '../domain/detection/detectionRun';
 import { SampleRecorder } from '../domain/detection/SampleRecorder';
+import { isRepeatedStartTap } from '../domain/detection/startTap';
 import { PAIR_INTERVAL_MS, StopGestureDetector, type StopHold } from '../domain/detection/StopGestureDetector';
+import type { CaptureSample } from '../domain/detection/touchSample';
 import { type DisplayGeometry, getUsableRect } from '../domain/displayGeometry';
 import { clampNumber, type Point } from '../domain/geometry';
 import type { CaptureEnd, OverlayControl } from '../native/OverlayControl';
@@ -39,6 +41,7 @@ export class CaptureSession extends ObservableStore<CaptureProgress> {
         private readonly runStore: RunStore,
         private readonly durationSec: CaptureDurationSec,
         private readonly displayGeometry: DisplayGeometry,
+        private readonly startTapPosition: Point | undefined,
     ) {
         super({ remainingSec: durationSec, touchCount: 0, recentTouches: [], holdStartedAtMs: null });
     }
@@ -47,7 +50,7 @@ export class CaptureSession extends ObservableStore<CaptureProgress> {
     async recordRun(): Promise<string> {
         const { overlayControl, recorder, durationSec, displayGeometry } = this;
         // Either event can arrive before `startCapture` resolves.
-        const subscriptions = [overlayControl.addListener('captureSample', sample => recorder.addSample(sample))];
+        const subscriptions = [overlayControl.addListener('captureSample', sample => this.recordSample(sample))];
         const captureEnd = new Promise<CaptureEnd>(resolve =>
             subscriptions.push(overlayControl.addListener('captureEnded', resolve)),
         );
@@ -89,6 +92,12 @@ export class CaptureSession extends ObservableStore<CaptureProgress> {
         }
         this.stopGesture.clearPointers();
         return this.stopCapture();
+    }
+
+    private recordSample(sample: CaptureSample): void {
+        if (!isRepeatedStartTap(sample, this.startTapPosition, this.displayGeometry)) {
+            this.recorder.addSample(sample);
+        }
     }
 
     private getElapsedMs(run: DetectionRun): number {

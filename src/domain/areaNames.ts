@@ -1,8 +1,8 @@
 import { type Rect, scaleRect, type Size } from './geometry';
 
-/** A rectangle is a strip when one side is at least this long and the other at most this short, in fractions. */
-const MIN_STRIP_LENGTH = 0.5;
-const MAX_STRIP_THICKNESS = 0.3;
+/** The limits of a strip, in fractions. They differ by direction because a phone is about twice as tall as wide. */
+const COLUMN_LIMITS = { minHeight: 0.35, maxWidth: 0.3 };
+const ROW_LIMITS = { minWidth: 0.5, maxHeight: 0.16 };
 const MAX_EDGE_DISTANCE = 0.04;
 
 type Triple<Item> = readonly [Item, Item, Item];
@@ -28,10 +28,10 @@ function isAtEdge(start: number, length: number): boolean {
 
 /** Names `rect` (fractions) by where it lies, such as "Right edge" or "Bottom left". */
 export function getPositionName({ x, y, width, height }: Rect): string {
-    if (height >= MIN_STRIP_LENGTH && width <= MAX_STRIP_THICKNESS) {
+    if (height >= COLUMN_LIMITS.minHeight && width <= COLUMN_LIMITS.maxWidth) {
         return `${selectByThird(x, width, ['Left', 'Middle', 'Right'])} ${isAtEdge(x, width) ? 'edge' : 'column'}`;
     }
-    if (width >= MIN_STRIP_LENGTH && height <= MAX_STRIP_THICKNESS) {
+    if (width >= ROW_LIMITS.minWidth && height <= ROW_LIMITS.maxHeight) {
         return `${selectByThird(y, height, ['Top', 'Middle', 'Bottom'])} ${isAtEdge(y, height) ? 'edge' : 'row'}`;
     }
     return selectByThird(x, width, selectByThird(y, height, CELL_NAMES));

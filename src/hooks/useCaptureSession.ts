@@ -2,12 +2,16 @@ import { useEffect, useState } from 'react';
 import { CaptureSession } from '../context/CaptureSession';
 import { useServices } from '../context/ServicesContext';
 import type { CaptureDurationSec } from '../domain/detection/detectionRun';
+import type { Point } from '../domain/geometry';
 import { useErrorReporter } from './useErrorReporter';
 
 export type CaptureOutcome = { status: 'running' | 'refused' } | { status: 'finished'; runId: string };
 
 /** Starts a capture on mount and cancels it on unmount. A refusal is reported to the user. */
-export function useCaptureSession(durationSec: CaptureDurationSec): {
+export function useCaptureSession(
+    durationSec: CaptureDurationSec,
+    startTapPosition: Point | undefined,
+): {
     session: CaptureSession;
     outcome: CaptureOutcome;
 } {
@@ -15,7 +19,14 @@ export function useCaptureSession(durationSec: CaptureDurationSec): {
     const reportError = useErrorReporter();
     const [outcome, setOutcome] = useState<CaptureOutcome>({ status: 'running' });
     const [session] = useState(
-        () => new CaptureSession(overlayControl, runStore, durationSec, configurationStore.getState().displayGeometry),
+        () =>
+            new CaptureSession(
+                overlayControl,
+                runStore,
+                durationSec,
+                configurationStore.getState().displayGeometry,
+                startTapPosition,
+            ),
     );
 
     useEffect(() => {

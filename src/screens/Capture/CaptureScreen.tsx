@@ -18,8 +18,8 @@ import { StopHoldBar } from './StopHoldBar';
 
 /** Has no control, since a ghost touch would press it. */
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
-    const { durationSec } = route.params;
-    const { session, outcome } = useCaptureSession(durationSec);
+    const { durationSec, startTapPosition } = route.params;
+    const { session, outcome } = useCaptureSession(durationSec, startTapPosition);
     const { remainingSec, touchCount, recentTouches, holdStartedAtMs } = useStoreState(session, state => state);
     const geometry = useDisplayGeometry();
     const isMotionReduced = useReducedMotion();

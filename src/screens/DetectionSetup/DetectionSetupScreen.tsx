@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
 import { NoticeCard } from '../../components/NoticeCard';
@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../constants/routes';
 import { useServices } from '../../context/ServicesContext';
 import { CAPTURE_DURATIONS_SEC } from '../../domain/detection/detectionRun';
 import { formatCaptureDuration } from '../../domain/detection/runLabels';
+import type { Point } from '../../domain/geometry';
 import { usePermissionRequest } from '../../hooks/usePermissionRequest';
 import { usePermission, useStoreState } from '../../hooks/useStoreState';
 import { EarlierRuns } from './EarlierRuns';
@@ -34,6 +35,7 @@ export function DetectionSetupScreen({ navigation, route }: ScreenProps<'Detecti
     const isOtherPanel = useStoreState(useServices().configurationStore, state => state.isOtherPanel);
     const isCompact = useCompactLayout();
     const { requestPermission, guidanceDialog } = usePermissionRequest();
+    const startTapPosition = useRef<Point>(undefined);
 
     return (
         <Page title="Find ghost touches" subtitle="See where the screen taps by itself" onBack={navigation.goBack}>
@@ -68,7 +70,10 @@ export function DetectionSetupScreen({ navigation, route }: ScreenProps<'Detecti
                 icon={Play}
                 label="Start"
                 isDisabled={!hasPermission || isOtherPanel}
-                onPress={() => navigation.navigate('Capture', { durationSec })}
+                onPressIn={position => (startTapPosition.current = position)}
+                onPress={() =>
+                    navigation.navigate('Capture', { durationSec, startTapPosition: startTapPosition.current })
+                }
             />
             <EarlierRuns onOpenRun={runId => navigation.navigate('DetectionResult', { runId })} />
             {guidanceDialog}
