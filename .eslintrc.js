@@ -54,7 +54,7 @@ module.exports = {
         'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
     },
     overrides: [
-        { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+        { files: ['*.mjs', '*.mts'], parser: '@typescript-eslint/parser' },
         {
             files: ['App.tsx', 'src/**', 'dev/**', 'benchmarks/**'],
             rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
