@@ -6,13 +6,14 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastProvider } from './src/components/Toast';
 import type { AppServices } from './src/context/loadServices';
 import { ServicesContext } from './src/context/ServicesContext';
+import type { HapticKind } from './src/domain/hapticKind';
 import { useLaunch } from './src/hooks/useLaunch';
 import { useStoreState } from './src/hooks/useStoreState';
 import type { OverlayControl } from './src/native/OverlayControl';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LoadingScreen } from './src/screens/LoadingScreen';
 import { RecoveryScreen } from './src/screens/RecoveryScreen';
-import { type HapticKind, HapticsContext } from './src/theme/haptics';
+import { HapticsContext } from './src/theme/haptics';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
 /** The providers are outside ThemeProvider because dialogs render in its portal host. */

@@ -1,7 +1,8 @@
 import { getEnabledAreas } from '../src/domain/blockArea';
 import type { PermissionKind } from '../src/domain/blockingStatus';
 import { isPortrait } from '../src/domain/displayGeometry';
-import type { OverlayControl, OverlayErrorCode, SystemSettingsPage } from '../src/native/OverlayControl';
+import type { OverlayErrorCode } from '../src/domain/errors';
+import type { OverlayControl, SystemSettingsPage } from '../src/native/OverlayControl';
 import { EMPTY_NATIVE_DATA, getCurrentEpochDay } from './fake/deviceState';
 import { FakeDevice } from './fake/FakeDevice';
 

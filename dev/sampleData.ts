@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '../src/domain/calendar';
 import type { DisplayGeometry } from '../src/domain/displayGeometry';
 import type { Point, Rect } from '../src/domain/geometry';
 import { buildArea, buildRun, buildSamples } from './builders';
@@ -16,7 +17,6 @@ export const FAULT_REGIONS = {
 export type FaultKind = keyof typeof FAULT_REGIONS;
 
 const DAILY_COUNTS = [212, 260, 198, 340, 305, 420, 388, 455, 520, 470, 690, 745, 880, 1102];
-const DAY_MS = 86_400_000;
 
 /** Returns the same pseudo-random points on every call. */
 export function createFaultPoints(kind: FaultKind, pointCount: number): Point[] {
@@ -31,7 +31,7 @@ export function createFaultPoints(kind: FaultKind, pointCount: number): Point[] 
 
 /** Returns a phone that blocks two areas and has two weeks of counts and three earlier runs. */
 export function createSampleSeed(displayGeometry: DisplayGeometry, overrides: SeedOptions = {}): Seed {
-    const getTimestamp = (daysAgo: number): string => new Date(Date.now() - daysAgo * DAY_MS).toISOString();
+    const getTimestamp = (daysAgo: number): string => new Date(Date.now() - daysAgo * MS_PER_DAY).toISOString();
     const timestamps = { createdAt: getTimestamp(DAILY_COUNTS.length), updatedAt: getTimestamp(DAILY_COUNTS.length) };
     const areas = [
         buildArea({

@@ -1,4 +1,4 @@
-import { createTouchObstacles } from '../../src/domain/editing/placement';
+import { createTouchObstacles } from '../../src/domain/editing/obstacles';
 
 const REGION = { x: 10, y: 40, width: 96, height: 96 };
 

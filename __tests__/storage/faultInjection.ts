@@ -23,7 +23,7 @@ const WRITE_METHODS = [...STORAGE_WRITE_METHODS, ...BRIDGE_WRITE_METHODS];
  * 'rejection' rejects one call, 'fullDisk' rejects every write from that call on, and 'processDeath' leaves every
  * call from that one on pending.
  */
-export type FaultKind = 'rejection' | 'fullDisk' | 'processDeath';
+type FaultKind = 'rejection' | 'fullDisk' | 'processDeath';
 
 /**
  * Injects a fault at the call of AsyncStorage or the bridge with index `faultIndex`. A 'rejection' counts every call;

@@ -75,14 +75,14 @@ test('covers seven spots with five rectangles', () => {
     expect(findMissedPoints(fitted, points)).toEqual([]);
 });
 
-test('does not inflate a rectangle for stray touches', () => {
+test('does not inflate a rectangle for outlier touches', () => {
     const points = createUniformPoints(60, SPOT);
-    const strays = [
+    const outliers = [
         { x: 180, y: 300 },
         { x: 20, y: 700 },
         { x: 340, y: 30 },
     ];
-    const fitted = computeFitted(createTaps([...points, ...strays]));
+    const fitted = computeFitted(createTaps([...points, ...outliers]));
     expect(getUnionArea(fitted)).toBeLessThanOrEqual(getUnionArea(computeFitted(createTaps(points))));
 });
 
@@ -130,7 +130,7 @@ describe('a held pointer', () => {
         expect(findMissedPoints(computeFitted(samples), [point])).toEqual([]);
     });
 
-    test('is recommended although stray taps outnumber it', () => {
+    test('is recommended although outlier taps outnumber it', () => {
         const samples = [...createHold(repeatPoint(600, 100, 300)), ...createTaps(createUniformPoints(10))];
         expect(computeSuggestions(samples, USABLE_SIZE).recommended).toBe('fitted');
     });

@@ -30,14 +30,14 @@ describe('recommended', () => {
         expect(result.recommended).toBe('grid');
     });
 
-    test('is grid below 95% when both lists miss the same strays', () => {
+    test('is grid below 95% when both lists miss the same outliers', () => {
         expect(computeRecommendation([...repeatPoint(10, 100, 100), { x: 300, y: 700 }])).toBe('grid');
     });
 
     test('is fitted when it contains the same contacts on far less of the screen', () => {
         const column = createLinePoints(200, { x: 100, y: 0 }, { x: 100, y: 800 });
-        const strays = Array.from({ length: 12 }, (_, index) => ({ x: 170 + ((index * 113) % 190), y: index * 70 }));
-        expect(computeRecommendation([...column, ...strays])).toBe('fitted');
+        const outliers = Array.from({ length: 12 }, (_, index) => ({ x: 170 + ((index * 113) % 190), y: index * 70 }));
+        expect(computeRecommendation([...column, ...outliers])).toBe('fitted');
     });
 
     test('is fitted for a sparse column', () => {

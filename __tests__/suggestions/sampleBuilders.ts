@@ -1,6 +1,5 @@
 import { createRandom } from '../../benchmarks/suggestions/random';
-import { normalizePoint } from '../../benchmarks/suggestions/simulation';
-import { containsPoint, type Point, type Rect } from '../../src/domain/geometry';
+import { containsPoint, normalizePoint, type Point, type Rect } from '../../src/domain/geometry';
 import type { InputSample } from '../../src/domain/suggestions/computeSuggestions';
 
 /** A grid cell is 18 x 20 dp. All points in this file are in dp. */

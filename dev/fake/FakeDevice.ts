@@ -1,8 +1,9 @@
 import { getEnabledAreas } from '../../src/domain/blockArea';
 import type { BlockingState, BlockingStatus, OffReason, PermissionStatus } from '../../src/domain/blockingStatus';
 import type { CaptureSample } from '../../src/domain/detection/touchSample';
+import type { OverlayErrorCode } from '../../src/domain/errors';
 import { clampNumber, containsPoint, type Point } from '../../src/domain/geometry';
-import type { CaptureEnd, OverlayErrorCode, OverlayEvents } from '../../src/native/OverlayControl';
+import type { CaptureEnd, OverlayEvents } from '../../src/native/OverlayControl';
 import { type DeviceState, FRESH_INSTALL_STATE, getCurrentEpochDay } from './deviceState';
 import {
     type AreaWindow,
@@ -21,6 +22,7 @@ type DeviceEvents = OverlayEvents & { change: void };
 type Timer = ReturnType<typeof setTimeout>;
 
 const CRASH_WINDOW_MS = 10 * 60_000;
+const STATES_BY_ACTION = { Pause: 'paused', Resume: 'active', 'Turn off': 'off' } as const;
 
 /** The phone behind the fake bridge: what a user or the system can do to it, and what it shows. */
 export class FakeDevice {
@@ -129,7 +131,7 @@ export class FakeDevice {
             throw new Error(`The notification has no action "${action}"`);
         }
         if (action !== 'Open') {
-            this.requestState(({ Pause: 'paused', Resume: 'active', 'Turn off': 'off' } as const)[action]);
+            this.requestState(STATES_BY_ACTION[action]);
         }
     }
 

@@ -1,17 +1,18 @@
 import type { Metrics } from 'react-native-safe-area-context';
+import type { AreaLayout } from '../../src/domain/blockArea';
 import type { BlockedTouchCount } from '../../src/domain/blockedTouches/blockedTouchCount';
 import type { BlockingStatus, PermissionStatus } from '../../src/domain/blockingStatus';
 import { getEpochDay } from '../../src/domain/calendar';
 import { type DisplayGeometry, getDisplaySize } from '../../src/domain/displayGeometry';
 import type { Size } from '../../src/domain/geometry';
 import { type Appearance, DEFAULT_SETTINGS, getServiceSettings, type ServiceSettings } from '../../src/domain/settings';
-import type { AddTileResult, DeviceInfo, MirroredAreas } from '../../src/native/OverlayControl';
+import type { AddTileResult, DeviceInfo } from '../../src/native/OverlayControl';
 
 export type NavigationMode = 'buttons' | 'gestures';
 
 /** What the app's native side stores; `clearData` resets it. */
 interface NativeData {
-    mirror: (MirroredAreas & { appearance: Appearance; tintOpacity: number }) | null;
+    mirror: (AreaLayout & { appearance: Appearance; tintOpacity: number }) | null;
     settings: ServiceSettings;
     status: BlockingStatus;
     blockedTouchCounts: BlockedTouchCount[];

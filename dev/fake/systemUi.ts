@@ -1,7 +1,14 @@
 import { getEnabledAreas } from '../../src/domain/blockArea';
 import { getUsableRect } from '../../src/domain/displayGeometry';
 import { formatQuantity } from '../../src/domain/formatting';
-import { createRectFromEdges, EPSILON, getIntersectionArea, type Rect, scaleRect } from '../../src/domain/geometry';
+import {
+    createRectFromEdges,
+    EPSILON,
+    getIntersectionArea,
+    type Rect,
+    scaleRect,
+    translateRect,
+} from '../../src/domain/geometry';
 import { isSamePanel } from '../../src/domain/reprojection';
 import type { Appearance } from '../../src/domain/settings';
 import type { DeviceState } from './deviceState';
@@ -56,8 +63,7 @@ export function projectAreas({ mirror, displayGeometry: currentGeometry }: Devic
     const roundDown = (lengthDp: number): number => Math.floor(lengthDp * density + EPSILON) / density;
     const roundUp = (lengthDp: number): number => Math.ceil(lengthDp * density - EPSILON) / density;
     return getEnabledAreas(mirror.areas).map(area => {
-        const { x, y, width, height } = scaleRect(area, usableRect);
-        const [left, top] = [usableRect.x + x, usableRect.y + y];
+        const { x: left, y: top, width, height } = translateRect(scaleRect(area, usableRect), usableRect);
         const bounds = createRectFromEdges(
             roundDown(left),
             roundDown(top),

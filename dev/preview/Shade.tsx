@@ -29,7 +29,11 @@ export function Shade({ onClose }: { onClose: () => void }): ReactElement {
     }
 
     function tapAction(action: NotificationAction): void {
-        return action === 'Open' ? showApp() : fake.tapNotificationAction(action);
+        if (action === 'Open') {
+            showApp();
+        } else {
+            fake.tapNotificationAction(action);
+        }
     }
 
     function renderControl(label: string, runControl: () => void, isEnabled = true): ReactElement {

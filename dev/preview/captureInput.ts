@@ -1,6 +1,6 @@
-import { getUsableRect } from '../../src/domain/displayGeometry';
-import { clampNumber, containsPoint } from '../../src/domain/geometry';
 import type { CaptureSample } from '../../src/domain/detection/touchSample';
+import { getUsableRect } from '../../src/domain/displayGeometry';
+import { clampNumber, containsPoint, convertToFractions } from '../../src/domain/geometry';
 import { createFaultPoints, type FaultKind } from '../sampleData';
 import { fake } from './device';
 
@@ -16,7 +16,11 @@ const activePointers = new Map<number, { pointerId: number; lastSampleAtMs: numb
 /** Android gives a new pointer the lowest unused id. */
 function allocatePointerId(): number {
     const usedIds = [...activePointers.values()].map(pointer => pointer.pointerId);
-    return Array.from({ length: usedIds.length + 1 }).findIndex((_, id) => !usedIds.includes(id));
+    let pointerId = 0;
+    while (usedIds.includes(pointerId)) {
+        pointerId++;
+    }
+    return pointerId;
 }
 
 function recordPointer(event: PointerEvent, action: CaptureSample['action']): void {
@@ -36,21 +40,19 @@ function recordPointer(event: PointerEvent, action: CaptureSample['action']): vo
     if (action === 'up') {
         activePointers.delete(event.pointerId);
     }
-    fake.emitSample({
-        action,
-        pointerId: pointer.pointerId,
-        x: clampNumber((event.x - usableRect.x) / usableRect.width, 0, 1),
-        y: clampNumber((event.y - usableRect.y) / usableRect.height, 0, 1),
-    });
+    const { x, y } = convertToFractions(event, usableRect);
+    fake.emitSample({ action, pointerId: pointer.pointerId, x: clampNumber(x, 0, 1), y: clampNumber(y, 0, 1) });
 }
 
 /** Emits `FAULT_TOUCH_COUNT` taps; those due after the current capture has ended are dropped. */
 export function playFault(kind: FaultKind): void {
     const { capture } = fake;
     createFaultPoints(kind, FAULT_TOUCH_COUNT).forEach((point, index) => {
-        const emitTap = (): unknown =>
-            fake.capture === capture && fake.emitTap({ ...point, pointerId: FAULT_POINTER_ID });
-        setTimeout(emitTap, index * FAULT_INTERVAL_MS);
+        setTimeout(() => {
+            if (fake.capture === capture) {
+                fake.emitTap({ ...point, pointerId: FAULT_POINTER_ID });
+            }
+        }, index * FAULT_INTERVAL_MS);
     });
 }
 

@@ -4,7 +4,7 @@
  */
 let pressedButton: Element | null = null;
 
-function dropStrayEvent(event: MouseEvent): void {
+function dropClickThroughEvent(event: MouseEvent): void {
     // A `detail` of 0 is a keyboard activation.
     if (event.detail > 0 && pressedButton !== null && !pressedButton.contains(event.target as Node)) {
         event.preventDefault();
@@ -13,5 +13,5 @@ function dropStrayEvent(event: MouseEvent): void {
 }
 
 window.addEventListener('pointerdown', event => (pressedButton = (event.target as Element).closest('button')), true);
-window.addEventListener('mousedown', dropStrayEvent, true);
-window.addEventListener('click', dropStrayEvent, true);
+window.addEventListener('mousedown', dropClickThroughEvent, true);
+window.addEventListener('click', dropClickThroughEvent, true);

@@ -5,7 +5,7 @@ import { FakeOverlayControl, type SystemPage } from '../fakeOverlayControl';
 import type { Seed } from '../seed';
 import { DEVICE_STORAGE_KEY } from './storageKey';
 
-export type Foreground = 'app' | 'otherApp' | SystemPage;
+type Foreground = 'app' | 'otherApp' | SystemPage;
 
 /** Marks a page load as a boot, after which the app is not running. */
 const BOOT_HASH = '#boot';
@@ -64,7 +64,7 @@ export function updateDisplay(mode: NavigationMode = getNavigationMode(fake.getS
 }
 
 /** Moves the stored areas and runs to a window of another shape, which the app would take for a foldable's other screen. */
-function adoptDisplay(): void {
+function migrateToCurrentDisplay(): void {
     const { mirror, displayGeometry } = fake.getSnapshot();
     if (mirror !== null && !isSamePanel(mirror.displayGeometry, displayGeometry)) {
         const runs: object[] = JSON.parse(localStorage.getItem('runs') ?? '[]');
@@ -99,4 +99,4 @@ Object.assign(window, { fakeOverlayControl: fake });
 window.history.replaceState(null, '', window.location.pathname + window.location.search);
 window.addEventListener('resize', () => updateDisplay());
 updateDisplay();
-adoptDisplay();
+migrateToCurrentDisplay();

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
-import { Animated, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import type { Point } from '../domain/geometry';
 import { type ButtonEmphasis, getButtonColors } from '../theme/buttonColors';
@@ -24,11 +24,10 @@ export interface ActionButtonProps {
     isSmall?: boolean;
     isDisabled?: boolean;
     accessibilityLabel?: string;
-    style?: StyleProp<ViewStyle>;
 }
 
 export function ActionButton(props: ActionButtonProps): ReactNode {
-    const { label, onPress, variant = 'primary', icon, isSmall, isDisabled, accessibilityLabel, style } = props;
+    const { label, onPress, variant = 'primary', icon, isSmall, isDisabled, accessibilityLabel } = props;
     const palette = usePalette();
     const Icon = useHasRoomForIcons() ? icon : undefined;
     const isMotionReduced = useReducedMotion();
@@ -43,7 +42,7 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
     }
 
     return (
-        <Animated.View style={[style, { transform: [{ scale }] }]}>
+        <Animated.View style={{ transform: [{ scale }] }}>
             <Button
                 mode={variant === 'quiet' ? 'text' : 'contained'}
                 buttonColor={backgroundColor}

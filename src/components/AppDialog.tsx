@@ -9,10 +9,10 @@ import { usePalette } from '../theme/ThemeProvider';
 import type { ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 import { useHiddenBackground } from './DialogBackground';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { EntryAnimation } from './EntryAnimation';
 import { IconSquare } from './IconSquare';
 import { MultiTouchTextButton } from './MultiTouchTextButton';
-import { TapShield } from './TapShield';
 import { useHasRoomForIcons } from './useCompactLayout';
 
 /** At normal font size. Two buttons share a row where both fit, which leaves room for the keyboard. */
@@ -26,7 +26,7 @@ interface Props {
     children?: ReactNode;
     dismissLabel?: string;
     onDismiss: () => void;
-    confirmation?: Pick<ActionButtonProps, 'label' | 'onPress' | 'isDisabled'>;
+    confirmation?: Pick<ActionButtonProps, 'label' | 'onPress'>;
 }
 
 /** An edge-to-edge window is not resized for the keyboard, so the dialog moves itself. */
@@ -91,7 +91,7 @@ export function AppDialog(props: Props): ReactNode {
                             )}
                         </View>
                     </ScrollView>
-                    <TapShield />
+                    <DoubleTapGuard />
                 </EntryAnimation>
             </Dialog>
         </Portal>

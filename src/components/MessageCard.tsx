@@ -4,7 +4,7 @@ import { SPACE } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
-interface Props {
+export interface MessageCardProps {
     illustration: ReactNode;
     title: string;
     message: string;
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** An empty or failed state. */
-export function MessageCard({ illustration, title, message, children }: Props): ReactNode {
+export function MessageCard({ illustration, title, message, children }: MessageCardProps): ReactNode {
     return (
         <Card style={styles.card}>
             <View style={styles.illustration}>{illustration}</View>

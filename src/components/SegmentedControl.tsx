@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 
 const TRACK_PADDING = 3;
 
-export interface Segment<Value> {
+interface Segment<Value> {
     value: Value;
     label: string;
     /** Fills the segment while it is selected. */

@@ -2,6 +2,8 @@ const FIRST_API_LEVEL_WITHOUT_GO_OVERLAYS = 29;
 const FIRST_API_LEVEL_WITH_APP_LIST = 30;
 const FIRST_API_LEVEL_WITH_RESTRICTED_SETTING = 35;
 
+export const OVERLAY_PERMISSION_REASON = 'Stillglass can only block touches if it may display over other apps.';
+
 interface Device {
     apiLevel: number;
     isLowRamDevice: boolean;
@@ -27,9 +29,7 @@ export function getPermissionGuidance({ apiLevel, isLowRamDevice }: Device): Per
         'This looks like an Android Go phone. Most of them don’t let any app display over other apps, so blocking may not be possible here.';
     return {
         hint: isAndroidGo ? androidGoMessage : hint,
-        message: isAndroidGo
-            ? androidGoMessage
-            : 'Stillglass can only block touches if it may display over other apps.',
+        message: isAndroidGo ? androidGoMessage : OVERLAY_PERMISSION_REASON,
         steps: [
             opensAppList ? 'Tap Try again and pick Stillglass in the list of apps.' : 'Tap Try again.',
             'Turn on “Allow display over other apps”, then come back.',

@@ -10,7 +10,7 @@ import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 
 export type TipId = 'charger' | 'protector' | 'moisture' | 'case' | 'heat' | 'screenOff' | 'restart' | 'update';
 
-export interface Tip {
+interface Tip {
     id: TipId;
     icon: LucideIcon;
     title: string;

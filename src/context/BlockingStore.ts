@@ -2,7 +2,7 @@ import type { BlockingState, BlockingStatus, PermissionStatus } from '../domain/
 import type { OverlayControl } from '../native/OverlayControl';
 import { ObservableStore } from './ObservableStore';
 
-export interface BlockingSnapshot {
+interface BlockingSnapshot {
     status: BlockingStatus;
     permissions: PermissionStatus;
 }
@@ -34,7 +34,11 @@ export class BlockingStore extends ObservableStore<BlockingSnapshot> {
     async refreshSnapshot(): Promise<void> {
         const previous = this.getState();
         const snapshot = await readBlockingSnapshot(this.overlayControl);
-        return this.getState() === previous ? this.updateState(snapshot) : this.refreshSnapshot();
+        if (this.getState() === previous) {
+            this.updateState(snapshot);
+        } else {
+            await this.refreshSnapshot();
+        }
     }
 
     /** The new state arrives through the `stateChanged` event. */

@@ -10,7 +10,7 @@ import { isRepeatedStartTap } from '../domain/detection/startTap';
 import { PAIR_INTERVAL_MS, StopGestureDetector, type StopHold } from '../domain/detection/StopGestureDetector';
 import type { CaptureSample } from '../domain/detection/touchSample';
 import { type DisplayGeometry, getUsableRect } from '../domain/displayGeometry';
-import { clampNumber, type Point } from '../domain/geometry';
+import { clampNumber, convertToFractions, type Point } from '../domain/geometry';
 import type { CaptureEnd, OverlayControl } from '../native/OverlayControl';
 import { ObservableStore } from './ObservableStore';
 import type { RunStore } from './RunStore';
@@ -19,7 +19,7 @@ import type { RunStore } from './RunStore';
 const PUBLISH_INTERVAL_MS = 250;
 const CHECKPOINT_INTERVAL_MS = 5000;
 
-export interface CaptureProgress {
+interface CaptureProgress {
     remainingSec: number;
     touchCount: number;
     /** Fractions of the usable region, oldest first. */
@@ -86,9 +86,9 @@ export class CaptureSession extends ObservableStore<CaptureProgress> {
 
     /** Cancels the capture and removes the two contacts of `hold`, whose points are in dp of the display. */
     stopByGesture(hold: StopHold): Promise<void> {
-        const { x, y, width, height } = getUsableRect(this.displayGeometry);
+        const usableRect = getUsableRect(this.displayGeometry);
         for (const point of hold.points) {
-            this.recorder.removeOpenContact({ x: (point.x - x) / width, y: (point.y - y) / height });
+            this.recorder.removeOpenContact(convertToFractions(point, usableRect));
         }
         this.stopGesture.clearPointers();
         return this.stopCapture();

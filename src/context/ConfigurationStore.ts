@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { findLimitViolation } from '../domain/areaLimits';
-import type { AreaLayout } from '../domain/areaRecovery';
-import { type BlockArea, BlockAreaSchema } from '../domain/blockArea';
+import { type AreaLayout, type BlockArea, BlockAreaSchema } from '../domain/blockArea';
 import type { DisplayGeometry } from '../domain/displayGeometry';
 import { CodedError } from '../domain/errors';
 import { isSameGeometry, isSamePanel, reprojectRects, selectPortraitGeometry } from '../domain/reprojection';
@@ -18,7 +17,7 @@ interface ProjectedLayout extends AreaLayout {
     isOtherPanel: boolean;
 }
 
-export interface ConfigurationState extends ProjectedLayout {
+interface ConfigurationState extends ProjectedLayout {
     settings: Settings;
 }
 
@@ -106,7 +105,9 @@ export class ConfigurationStore extends ObservableStore<ConfigurationState> {
             settings,
             writeSettings,
             () => this.sendSettings(settings, patch),
-            () => (this.storedSettings = settings),
+            () => {
+                this.storedSettings = settings;
+            },
         );
     }
 

@@ -24,7 +24,7 @@ export interface RunResult {
     isUnsaved: boolean;
 }
 
-export interface RunState {
+interface RunState {
     /** The finished runs, newest first. */
     runs: readonly DetectionRun[];
     /** Holds the runs that were finished or opened since the launch. */

@@ -1,4 +1,5 @@
-import { type AreaLayout, recoverAreaLayout } from '../domain/areaRecovery';
+import { recoverAreaLayout } from '../domain/areaRecovery';
+import type { AreaLayout } from '../domain/blockArea';
 import type { DisplayGeometry } from '../domain/displayGeometry';
 import { selectPortraitGeometry } from '../domain/reprojection';
 import type { OverlayControl } from '../native/OverlayControl';

@@ -1,13 +1,7 @@
 import { appendWithinCoverage, constrainRect, hasMinimumSize, MAX_AREA_COUNT } from './areaLimits';
-import type { BlockArea } from './blockArea';
+import type { AreaLayout, BlockArea } from './blockArea';
 import { type DisplayGeometry, getUsableRect } from './displayGeometry';
 import { reprojectRects } from './reprojection';
-
-/** Areas with the geometry that their fractions refer to. */
-export interface AreaLayout {
-    areas: readonly BlockArea[];
-    displayGeometry: DisplayGeometry;
-}
 
 /**
  * Rebuilds a layout from the `readableAreas` of a damaged value and the native `mirror`. A mirrored area replaces the

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { EPSILON, type Rect } from './geometry';
-import { FractionSchema, TimestampSchema } from './schemas';
+import type { DisplayGeometry } from './displayGeometry';
+import type { Rect } from './geometry';
+import { isWithinUnitSquare, RECT_ENTRIES, TimestampSchema, UNIT_SQUARE_MESSAGE } from './schemas';
 
 export const MAX_AREA_NAME_LENGTH = 30;
 
@@ -16,22 +17,22 @@ export const BlockAreaSchema = v.pipe(
     v.object({
         id: v.pipe(v.string(), v.nonEmpty()),
         name: AreaNameSchema,
-        x: FractionSchema,
-        y: FractionSchema,
-        width: v.pipe(FractionSchema, v.gtValue(0)),
-        height: v.pipe(FractionSchema, v.gtValue(0)),
+        ...RECT_ENTRIES,
         enabled: v.boolean(),
         source: v.picklist(['manual', 'detected']),
         createdAt: TimestampSchema,
         updatedAt: TimestampSchema,
     }),
-    v.check(
-        area => area.x + area.width <= 1 + EPSILON && area.y + area.height <= 1 + EPSILON,
-        'x + width and y + height must not exceed 1',
-    ),
+    v.check(area => isWithinUnitSquare(area), UNIT_SQUARE_MESSAGE),
 );
 
 export type BlockArea = v.InferOutput<typeof BlockAreaSchema>;
+
+/** Areas with the geometry that their fractions refer to. */
+export interface AreaLayout {
+    areas: readonly BlockArea[];
+    displayGeometry: DisplayGeometry;
+}
 
 export function createBlockArea(
     { x, y, width, height }: Rect,

@@ -18,6 +18,22 @@ export function clampNumber(value: number, minimum: number, maximum: number): nu
     return Math.min(Math.max(value, minimum), maximum);
 }
 
+export function getDistance(first: Point, second: Point): number {
+    return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+export function getRectArea({ width, height }: Size): number {
+    return width * height;
+}
+
+export function getRectCenter({ x, y, width, height }: Rect): Point {
+    return { x: x + width / 2, y: y + height / 2 };
+}
+
+export function isSameRect(first: Rect, second: Rect): boolean {
+    return (['x', 'y', 'width', 'height'] as const).every(key => Math.abs(first[key] - second[key]) <= EPSILON);
+}
+
 export function createRectFromEdges(left: number, top: number, right: number, bottom: number): Rect {
     return { x: left, y: top, width: right - left, height: bottom - top };
 }
@@ -40,6 +56,25 @@ export function normalizeRect(rect: Rect, size: Size): Rect {
         width: rect.width / size.width,
         height: rect.height / size.height,
     };
+}
+
+/** Converts `point` from the unit of `size` to fractions of `size`. */
+export function normalizePoint({ x, y }: Point, size: Size): Point {
+    return { x: x / size.width, y: y / size.height };
+}
+
+/** Converts `point` from the coordinates that `region` is given in to fractions of `region`. */
+export function convertToFractions({ x, y }: Point, region: Rect): Point {
+    return { x: (x - region.x) / region.width, y: (y - region.y) / region.height };
+}
+
+/** The inverse of `convertToFractions`. */
+export function convertFromFractions({ x, y }: Point, region: Rect): Point {
+    return { x: region.x + x * region.width, y: region.y + y * region.height };
+}
+
+export function translateRect(rect: Rect, offset: Point): Rect {
+    return { ...rect, x: offset.x + rect.x, y: offset.y + rect.y };
 }
 
 /** All four edges are inclusive. */

@@ -1,6 +1,13 @@
 import { constrainRect } from './areaLimits';
 import { type DisplayGeometry, getDisplaySize, getUsableRect, isPortrait } from './displayGeometry';
-import { createRectFromEdges, normalizeRect, type Point, type Rect } from './geometry';
+import {
+    convertFromFractions,
+    convertToFractions,
+    createRectFromEdges,
+    normalizeRect,
+    type Point,
+    type Rect,
+} from './geometry';
 
 /** A change of resolution alters the aspect ratio by rounding only; a foldable's other panel alters it by far more. */
 const ASPECT_RATIO_TOLERANCE = 0.02;
@@ -38,12 +45,8 @@ export function createPointProjection(source: DisplayGeometry, target: DisplayGe
     const targetRegion = normalizeRect(getUsableRect(target), getDisplaySize(target));
     const isHalfTurn = Math.abs(source.rotation - target.rotation) === 2;
     return point => {
-        const displayX = sourceRegion.x + point.x * sourceRegion.width;
-        const displayY = sourceRegion.y + point.y * sourceRegion.height;
-        return {
-            x: ((isHalfTurn ? 1 - displayX : displayX) - targetRegion.x) / targetRegion.width,
-            y: ((isHalfTurn ? 1 - displayY : displayY) - targetRegion.y) / targetRegion.height,
-        };
+        const { x, y } = convertFromFractions(point, sourceRegion);
+        return convertToFractions(isHalfTurn ? { x: 1 - x, y: 1 - y } : { x, y }, targetRegion);
     };
 }
 

@@ -5,7 +5,7 @@ import type { CaptureDurationSec } from '../domain/detection/detectionRun';
 import type { Point } from '../domain/geometry';
 import { useErrorReporter } from './useErrorReporter';
 
-export type CaptureOutcome = { status: 'running' | 'refused' } | { status: 'finished'; runId: string };
+type CaptureOutcome = { status: 'running' | 'refused' } | { status: 'finished'; runId: string };
 
 /** Starts a capture on mount and cancels it on unmount. A refusal is reported to the user. */
 export function useCaptureSession(

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import type { ObservableStore } from '../context/ObservableStore';
 import { useServices } from '../context/ServicesContext';
 import type { BlockArea } from '../domain/blockArea';
-import type { BlockingStatus, PermissionStatus } from '../domain/blockingStatus';
+import type { BlockingStatus, PermissionKind } from '../domain/blockingStatus';
 import type { DetectionRun } from '../domain/detection/detectionRun';
 import type { DisplayGeometry } from '../domain/displayGeometry';
 import type { Settings } from '../domain/settings';
@@ -25,6 +25,11 @@ export function useDisplayGeometry(): DisplayGeometry {
     return useStoreState(useServices().configurationStore, state => state.displayGeometry);
 }
 
+/** True when the areas belong to a panel other than the current one, as on a foldable. */
+export function useIsOtherPanel(): boolean {
+    return useStoreState(useServices().configurationStore, state => state.isOtherPanel);
+}
+
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
     return useStoreState(useServices().configurationStore, state => state.settings[name]);
 }
@@ -33,7 +38,7 @@ export function useBlockingStatus(): BlockingStatus {
     return useStoreState(useServices().blockingStore, state => state.status);
 }
 
-export function usePermission(kind: keyof PermissionStatus): boolean {
+export function usePermission(kind: PermissionKind): boolean {
     return useStoreState(useServices().blockingStore, state => state.permissions[kind]);
 }
 

@@ -32,6 +32,7 @@ export function useWeekSummary(): WeekSummaryResult {
             (counts): CountsState => ({ status: 'ready', counts, today }),
             (): CountsState => ({ status: 'failed', counts: [], today }),
         );
+        // An unchanged poll keeps the previous object, so it causes no render.
         setState(previous => (JSON.stringify(previous) === JSON.stringify(nextState) ? previous : nextState));
     }, [overlayControl]);
 

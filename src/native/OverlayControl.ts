@@ -1,26 +1,19 @@
-import type { BlockArea } from '../domain/blockArea';
+import type { AreaLayout, BlockArea } from '../domain/blockArea';
 import type { BlockedTouchCount } from '../domain/blockedTouches/blockedTouchCount';
 import type { BlockingState, BlockingStatus, PermissionKind, PermissionStatus } from '../domain/blockingStatus';
 import type { CaptureDurationSec } from '../domain/detection/detectionRun';
 import type { CaptureSample } from '../domain/detection/touchSample';
 import type { DisplayGeometry } from '../domain/displayGeometry';
+import type { HapticKind } from '../domain/hapticKind';
 import type { Appearance, ServiceSettings } from '../domain/settings';
-
-export type { OverlayErrorCode } from '../domain/errors';
 
 export type SystemSettingsPage = 'battery' | 'appInfo' | 'statusNotification';
 export type AddTileResult = 'added' | 'alreadyAdded' | 'declined' | 'unsupported';
-export type HapticKind = 'toggle' | 'snap' | 'refusal';
 
 export interface DeviceInfo {
     apiLevel: number;
     isLowRamDevice: boolean;
     appVersion: string;
-}
-
-export interface MirroredAreas {
-    areas: BlockArea[];
-    displayGeometry: DisplayGeometry;
 }
 
 export interface CaptureEnd {
@@ -71,7 +64,7 @@ export interface OverlayControl {
     performHaptic(kind: HapticKind): void;
 
     /** Resolves to null when `applyAreas` has not been called since installation or `clearData`. */
-    getMirroredAreas(): Promise<MirroredAreas | null>;
+    getMirroredAreas(): Promise<AreaLayout | null>;
     /** Covers the last 30 days. */
     getBlockedTouchCounts(): Promise<BlockedTouchCount[]>;
     /** Turns blocking off and deletes everything that the native side stores. */

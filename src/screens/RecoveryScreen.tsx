@@ -1,10 +1,8 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../components/ActionButton';
 import { AppText } from '../components/AppText';
-import { IconSquare } from '../components/IconSquare';
-import { MessageCard } from '../components/MessageCard';
+import { FailureCard } from '../components/FailureCard';
 import { Page } from '../components/Page';
 import { ERROR_MESSAGES } from '../constants/errorMessages';
 import { getErrorCode } from '../domain/errors';
@@ -32,11 +30,9 @@ function describeFailure(launchState: Props['launchState']): { title: string; me
 export function RecoveryScreen({ launchState, onRetry }: Props): ReactNode {
     return (
         <Page title="Stillglass" subtitle="Block ghost touches">
-            <MessageCard
-                illustration={<IconSquare icon={TriangleAlert} tone="warning" size={56} />}
-                {...describeFailure(launchState)}>
+            <FailureCard {...describeFailure(launchState)}>
                 <ActionButton icon={RotateCcw} label="Try again" onPress={onRetry} />
-            </MessageCard>
+            </FailureCard>
             <AppText variant="caption" color="secondaryText" isCentered>
                 If blocking was on, it still is. You can pause it from the notification, or by holding the app’s icon.
             </AppText>

@@ -1,6 +1,5 @@
 import { findLimitViolation, hasMinimumSize } from '../domain/areaLimits';
-import type { AreaLayout } from '../domain/areaRecovery';
-import { type BlockArea, BlockAreaSchema } from '../domain/blockArea';
+import { type AreaLayout, type BlockArea, BlockAreaSchema } from '../domain/blockArea';
 import { type DisplayGeometry, DisplayGeometrySchema, getUsableRect } from '../domain/displayGeometry';
 import { type Decoded, decodeRecord, decodeUniqueList, readValue, writeValues } from './jsonStorage';
 

@@ -18,11 +18,13 @@ const pendingBackups = new Map<string, [backupKey: string, text: string]>();
 
 /** Returns the first of `<key>:unreadable`, `<key>:unreadable:2` and so on that holds no other text. */
 async function findBackupKey(key: string, text: string): Promise<string> {
-    let backupKey = `${key}:unreadable`;
-    for (let suffix = 2; ((await AsyncStorage.getItem(backupKey)) ?? text) !== text; suffix++) {
-        backupKey = `${key}:unreadable:${suffix}`;
+    for (let suffix = 1; ; suffix++) {
+        const backupKey = suffix === 1 ? `${key}:unreadable` : `${key}:unreadable:${suffix}`;
+        const backupText = await AsyncStorage.getItem(backupKey);
+        if (backupText === null || backupText === text) {
+            return backupKey;
+        }
     }
-    return backupKey;
 }
 
 /**

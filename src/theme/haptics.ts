@@ -1,6 +1,5 @@
 import { createContext, useContext } from 'react';
-
-export type HapticKind = 'toggle' | 'snap' | 'refusal';
+import type { HapticKind } from '../domain/hapticKind';
 
 export const HapticsContext = createContext<(kind: HapticKind) => void>(() => {});
 

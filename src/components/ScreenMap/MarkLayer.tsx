@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Rect as SvgRect, Text as SvgText } from 'react-native-svg';
-import { clampNumber, type Point, type Rect, scaleRect } from '../../domain/geometry';
+import { clampNumber, getRectCenter, type Point, type Rect, scaleRect } from '../../domain/geometry';
 import { usePalette } from '../../theme/ThemeProvider';
 import { FONT_FAMILIES } from '../../theme/typography';
 
 const BADGE_RADIUS = 7;
-/** Suggestions whose middles are this close, as a fraction of the height, have their badges above or below. */
+/** Suggestions whose centers are this close, as a fraction of the height, have their badges above or below. */
 const MAX_ROW_OFFSET = 0.05;
 
 export interface MapMark {
@@ -16,15 +16,14 @@ export interface MapMark {
     number?: number;
 }
 
-/** Returns the signed distance from the middle of an interval to a badge beside it, on the side with more room. */
+/** Returns the signed distance from the center of an interval to a badge beside it, on the side with more room. */
 function getBadgeOffset(center: number, length: number, limit: number): number {
     return (length / 2 + BADGE_RADIUS + 4) * (center < limit / 2 ? 1 : -1);
 }
 
 /** A suggestion's badge lies beside it, so that its touches stay visible. */
 function getBadgeCenter(rect: Rect, kind: MapMark['kind'], bounds: Rect, hasRowNeighbor: boolean): Point {
-    let x = rect.x + rect.width / 2;
-    let y = rect.y + rect.height / 2;
+    let { x, y } = getRectCenter(rect);
     if (kind === 'suggestion' && (hasRowNeighbor || rect.width > bounds.width / 2)) {
         y += getBadgeOffset(y, rect.height, bounds.height);
     } else if (kind === 'suggestion') {
@@ -42,12 +41,12 @@ export function MarkLayer({ marks, usableRect }: { marks: readonly MapMark[]; us
     return marks.map(({ rect: fractions, kind, number }, index) => {
         const rect = scaleRect(fractions, usableRect);
         const color = kind === 'disabledArea' ? palette.secondaryText : palette.accent;
-        const centerY = fractions.y + fractions.height / 2;
+        const centerY = getRectCenter(fractions).y;
         const hasRowNeighbor = marks.some(
             (other, otherIndex) =>
                 otherIndex !== index &&
                 other.kind === 'suggestion' &&
-                Math.abs(other.rect.y + other.rect.height / 2 - centerY) < MAX_ROW_OFFSET,
+                Math.abs(getRectCenter(other.rect).y - centerY) < MAX_ROW_OFFSET,
         );
         const badge = getBadgeCenter(rect, kind, usableRect, hasRowNeighbor);
         return (

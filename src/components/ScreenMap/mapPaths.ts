@@ -36,7 +36,7 @@ export function createGridPath(usableRect: Rect, spacing: number): string {
 }
 
 /** A point that stands for `weight` touches. */
-export interface WeightedPoint extends Point {
+interface WeightedPoint extends Point {
     weight?: number;
 }
 

@@ -1,4 +1,5 @@
-import type { Point } from '../geometry';
+import { getDistance, type Point } from '../geometry';
+import { getSubsamplingRank } from '../subsampling';
 import { type CaptureSample, isValidSample, type TouchSample } from './touchSample';
 
 export const MAX_SAMPLE_COUNT = 4000;
@@ -7,7 +8,6 @@ const MAX_RECENT_TOUCH_COUNT = 300;
 const THINNING_FACTOR = 0.85;
 /** In fractions of the usable region. */
 const MAX_MATCH_DISTANCE = 0.05;
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 interface Contact {
     start: Point;
@@ -19,11 +19,6 @@ interface Entry {
     contact: Contact;
     /** The move's own rank, or the contact's for a 'down' or 'up'. */
     rank: number;
-}
-
-/** Maps consecutive indexes evenly onto 0..1. Unlike a fixed stride, it cannot alias with interleaved pointers. */
-function getRank(index: number): number {
-    return (index * GOLDEN_RATIO) % 1;
 }
 
 /** Four decimals are finer than a pixel and shorten the stored JSON. */
@@ -73,7 +68,7 @@ export class SampleRecorder {
             this.openContacts.delete(pointerId);
         }
         // `moveCount` starts from 1 because no positive threshold would drop rank 0.
-        const rank = action === 'move' ? getRank(++this.moveCount) : contact.rank;
+        const rank = action === 'move' ? getSubsamplingRank(++this.moveCount) : contact.rank;
         if (this.isKept(action, rank)) {
             const stored = { runId: this.runId, t, x: roundFraction(x), y: roundFraction(y), action, pointerId };
             this.entries.push({ sample: stored, contact, rank });
@@ -87,7 +82,7 @@ export class SampleRecorder {
             .map(([pointerId, contact]) => ({
                 pointerId,
                 contact,
-                distance: Math.hypot(contact.start.x - point.x, contact.start.y - point.y),
+                distance: getDistance(contact.start, point),
             }))
             .sort((first, second) => first.distance - second.distance);
         if (nearest !== undefined && nearest.distance <= MAX_MATCH_DISTANCE) {
@@ -98,7 +93,7 @@ export class SampleRecorder {
     }
 
     private openContact({ x, y, pointerId }: CaptureSample): Contact {
-        const contact = { start: { x, y }, rank: getRank(this.touchCount++) };
+        const contact = { start: { x, y }, rank: getSubsamplingRank(this.touchCount++) };
         this.openContacts.set(pointerId, contact);
         this.recentTouches.push(contact.start);
         if (this.recentTouches.length > MAX_RECENT_TOUCH_COUNT) {

@@ -1,9 +1,9 @@
-import type { Point } from '../geometry';
+import { getDistance, type Point } from '../geometry';
 
 export const STOP_HOLD_DURATION_MS = 3000;
 /** Two fingers go down within this interval of each other. */
 export const PAIR_INTERVAL_MS = 300;
-/** A pointer that goes down this soon after the start was stuck to the screen already; no user is that fast. */
+/** A pointer that goes down this soon after the start was already down, since a user cannot react that fast. */
 const STARTUP_INTERVAL_MS = 500;
 const MAX_DRIFT_DP = 24;
 
@@ -35,9 +35,9 @@ export class StopGestureDetector {
         this.pointers.set(pointerId, { start, downAtMs: nowMs, isEligible });
     }
 
-    movePointer(pointerId: number, { x, y }: Point): void {
+    movePointer(pointerId: number, position: Point): void {
         const pointer = this.pointers.get(pointerId);
-        if (pointer !== undefined && Math.hypot(x - pointer.start.x, y - pointer.start.y) > MAX_DRIFT_DP) {
+        if (pointer !== undefined && getDistance(position, pointer.start) > MAX_DRIFT_DP) {
             pointer.isEligible = false;
         }
     }

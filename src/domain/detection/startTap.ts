@@ -1,5 +1,5 @@
 import { type DisplayGeometry, getUsableRect } from '../displayGeometry';
-import type { Point } from '../geometry';
+import { convertFromFractions, getDistance, type Point } from '../geometry';
 import type { CaptureSample } from './touchSample';
 
 const MAX_DELAY_MS = 500;
@@ -14,7 +14,6 @@ export function isRepeatedStartTap(
     if (startTapPosition === undefined || sample.action !== 'down' || sample.t > MAX_DELAY_MS) {
         return false;
     }
-    const { x, y, width, height } = getUsableRect(geometry);
-    const distance = Math.hypot(x + sample.x * width - startTapPosition.x, y + sample.y * height - startTapPosition.y);
-    return distance <= MAX_DISTANCE_DP;
+    const samplePosition = convertFromFractions(sample, getUsableRect(geometry));
+    return getDistance(samplePosition, startTapPosition) <= MAX_DISTANCE_DP;
 }

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { getUsableRect } from '../displayGeometry';
-import { containsPoint, EPSILON } from '../geometry';
-import { CountSchema, FractionSchema } from '../schemas';
+import { CountSchema, isWithinUnitSquare, RECT_ENTRIES, UNIT_SQUARE_MESSAGE } from '../schemas';
 import { computeSuggestions, doListsDifferMaterially, type SuggestedRect } from '../suggestions/computeSuggestions';
+import { compareTouchCounts, countPointsByRect } from '../suggestions/pointCoverage';
 import type { DetectionRun } from './detectionRun';
 import { getDowns, type TouchSample } from './touchSample';
 
@@ -13,10 +13,7 @@ export type SuggestionMethod = (typeof SUGGESTION_METHODS)[number];
 export const SuggestionSchema = v.pipe(
     v.object({
         runId: v.string(),
-        x: FractionSchema,
-        y: FractionSchema,
-        width: v.pipe(FractionSchema, v.gtValue(0)),
-        height: v.pipe(FractionSchema, v.gtValue(0)),
+        ...RECT_ENTRIES,
         /** An estimate when the run's contacts were thinned. */
         touchCount: CountSchema,
         /** False means ignored, and null undecided. */
@@ -25,10 +22,7 @@ export const SuggestionSchema = v.pipe(
         /** The area that accepting created or extended. It may have been deleted since. */
         areaId: v.optional(v.string()),
     }),
-    v.check(
-        ({ x, y, width, height }) => x + width <= 1 + EPSILON && y + height <= 1 + EPSILON,
-        'x + width and y + height must not exceed 1',
-    ),
+    v.check(suggestion => isWithinUnitSquare(suggestion), UNIT_SQUARE_MESSAGE),
 );
 
 export type Suggestion = v.InferOutput<typeof SuggestionSchema>;
@@ -37,15 +31,10 @@ export type SuggestionDecision = Pick<Suggestion, 'accepted' | 'areaId'>;
 
 /** The grid counts only the touches of its qualifying cells, but the user compares a count with the dots inside. */
 function recountTouches(rects: readonly SuggestedRect[], downs: readonly TouchSample[]): SuggestedRect[] {
-    let remainingDowns = downs;
-    return rects
-        .map(rect => {
-            const previousCount = remainingDowns.length;
-            remainingDowns = remainingDowns.filter(down => !containsPoint(rect, down));
-            // A rectangle on the path of a drifting contact contains no 'down'.
-            return { ...rect, touchCount: Math.max(previousCount - remainingDowns.length, 1) };
-        })
-        .sort((first, second) => second.touchCount - first.touchCount);
+    // The minimum is 1 because a rectangle on the path of a drifting contact contains no 'down'.
+    return countPointsByRect(downs, rects)
+        .map(rect => ({ ...rect, touchCount: Math.max(rect.touchCount, 1) }))
+        .sort(compareTouchCounts);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { type BlockArea, getEnabledAreas } from '../blockArea';
-import { EPSILON, getIntersectionArea, getUnionArea, type Rect } from '../geometry';
+import { EPSILON, getIntersectionArea, getRectArea, getUnionArea, type Rect } from '../geometry';
 import type { Suggestion } from './suggestion';
 
 const MIN_COVERED_SHARE = 0.98;
@@ -11,7 +11,7 @@ export type SuggestionStatus =
 
 function getCoveredShare(rect: Rect, areas: readonly BlockArea[]): number {
     const uncoveredArea = getUnionArea([rect, ...areas]) - getUnionArea(areas);
-    return 1 - uncoveredArea / (rect.width * rect.height);
+    return 1 - uncoveredArea / getRectArea(rect);
 }
 
 /** Derives the status from the current `areas`, so that a suggestion whose area was deleted is pending again. */

@@ -39,6 +39,6 @@ export const TouchSampleSchema = v.custom<TouchSample>(input => {
 });
 
 /** Returns the first sample of each contact. */
-export function getDowns(samples: readonly TouchSample[]): TouchSample[] {
+export function getDowns<Sample extends Pick<CaptureSample, 'action'>>(samples: readonly Sample[]): Sample[] {
     return samples.filter(sample => sample.action === 'down');
 }

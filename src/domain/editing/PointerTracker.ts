@@ -1,5 +1,4 @@
-import type { Point } from '../geometry';
-import { getDistance } from './handles';
+import { getDistance, type Point } from '../geometry';
 
 const TOUCH_SLOP_DP = 8;
 const LONG_PRESS_DELAY_MS = 500;

@@ -40,10 +40,10 @@ export function getSelectedArea({ areas, selectedAreaId }: Draft): DraftArea | u
 /** Selects the edited area. An edit without effect adds no undo entry, and neither does one with `isRepeat`. */
 export function editDraft(draft: Draft, edit: AreaEdit, isRepeat = false): Draft {
     const areas = applyEdit(draft.areas, edit);
-    // Confirming an automatic name keeps its text but fixes it.
-    const fixesName =
+    // Confirming an automatic name keeps its text, but the name no longer follows the position.
+    const endsAutomaticName =
         edit.type === 'rename' && draft.areas.some(area => area.id === edit.areaId && area.hasAutomaticName);
-    if (!fixesName && areSameAreas(areas, draft.areas)) {
+    if (!endsAutomaticName && areSameAreas(areas, draft.areas)) {
         return draft;
     }
     const revision = { areas, geometry: draft.geometry, selectedAreaId: edit.type === 'delete' ? null : edit.areaId };
@@ -51,28 +51,30 @@ export function editDraft(draft: Draft, edit: AreaEdit, isRepeat = false): Draft
     return { ...revision, revision, undoStack, redoStack: [], canCoalesce: true };
 }
 
-/** Makes the last revision of the `source` stack current and pushes the current one on the other stack. */
-function restoreRevision(draft: Draft, source: 'undoStack' | 'redoStack'): Draft {
-    const destination = source === 'undoStack' ? 'redoStack' : 'undoStack';
-    const revision = draft[source].at(-1);
+export function undoEdit(draft: Draft): Draft {
+    const revision = draft.undoStack.at(-1);
     if (revision === undefined) {
         return draft;
     }
     return {
-        ...draft,
         ...projectRevision(revision, draft.geometry),
-        [source]: draft[source].slice(0, -1),
-        [destination]: [...draft[destination], captureRevision(draft)],
+        undoStack: draft.undoStack.slice(0, -1),
+        redoStack: [...draft.redoStack, captureRevision(draft)],
         canCoalesce: false,
     };
 }
 
-export function undoEdit(draft: Draft): Draft {
-    return restoreRevision(draft, 'undoStack');
-}
-
 export function redoEdit(draft: Draft): Draft {
-    return restoreRevision(draft, 'redoStack');
+    const revision = draft.redoStack.at(-1);
+    if (revision === undefined) {
+        return draft;
+    }
+    return {
+        ...projectRevision(revision, draft.geometry),
+        redoStack: draft.redoStack.slice(0, -1),
+        undoStack: [...draft.undoStack, captureRevision(draft)],
+        canCoalesce: false,
+    };
 }
 
 /** Keeps the areas over the same physical pixels in `geometry`. */

@@ -1,7 +1,7 @@
 import { MAX_AREA_COUNT } from '../areaLimits';
 import { getDefaultAreaName, getPositionName } from '../areaNames';
 import { type BlockArea, createBlockArea } from '../blockArea';
-import { EPSILON, type Rect } from '../geometry';
+import { isSameRect, type Rect } from '../geometry';
 
 export interface DraftArea extends BlockArea {
     /** The name follows the position. Holds from creation until a rename or a save. */
@@ -51,10 +51,6 @@ export function applyEdit(areas: readonly DraftArea[], edit: AreaEdit): readonly
         case 'delete':
             return areas.filter(area => area.id !== edit.areaId);
     }
-}
-
-export function isSameRect(first: Rect, second: Rect): boolean {
-    return (['x', 'y', 'width', 'height'] as const).every(key => Math.abs(first[key] - second[key]) <= EPSILON);
 }
 
 /** Ignores the timestamps. */

@@ -1,4 +1,14 @@
-import { clampNumber, containsPoint, type Point, type Rect, scaleRect, type Size } from '../geometry';
+import {
+    clampNumber,
+    containsPoint,
+    getDistance,
+    getRectArea,
+    getRectCenter,
+    type Point,
+    type Rect,
+    scaleRect,
+    type Size,
+} from '../geometry';
 import type { DraftArea } from './draftAreas';
 
 /** On one axis: -1 is the left or top edge, 1 the right or bottom edge, and 0 neither. */
@@ -21,10 +31,6 @@ const MIN_FRAME_SIDE_DP = 48;
 const FRAME_EDGE_INSET_DP = 8;
 const HANDLE_HIT_RADIUS_DP = 24;
 
-export function getDistance(first: Point, second: Point): number {
-    return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
 function getFrameInterval(start: number, length: number, limit: number): [start: number, length: number] {
     const maxEnd = limit - FRAME_EDGE_INSET_DP;
     const visibleLength = Math.min(start + length, maxEnd) - Math.max(start, FRAME_EDGE_INSET_DP);
@@ -46,7 +52,7 @@ export function getHandleCenter(frame: Rect, handle: Handle): Point {
 
 /** The centers of `rect` and `frame` compete with the handles, so that a small area can still be moved. */
 function findNearestHandle(point: Point, rect: Rect, frame: Rect): Handle | undefined {
-    const centerDistances = [rect, frame].map(bounds => getDistance(point, getHandleCenter(bounds, { x: 0, y: 0 })));
+    const centerDistances = [rect, frame].map(bounds => getDistance(point, getRectCenter(bounds)));
     let nearestDistance = Math.min(HANDLE_HIT_RADIUS_DP, ...centerDistances);
     let nearestHandle: Handle | undefined;
     for (const handle of HANDLES) {
@@ -63,7 +69,7 @@ function findNearestHandle(point: Point, rect: Rect, frame: Rect): Handle | unde
 export function findAreaAt(point: Point, areas: readonly DraftArea[], regionSize: Size): DraftArea | undefined {
     return areas
         .filter(area => containsPoint(scaleRect(area, regionSize), point))
-        .sort((first, second) => first.width * first.height - second.width * second.height)[0];
+        .sort((first, second) => getRectArea(first) - getRectArea(second))[0];
 }
 
 /** Returns what a drag from `point` does, or null on a system bar. `point` is in the unit of `regionSize`. */

@@ -4,7 +4,7 @@ import type { Moments } from './moments';
 const PRIOR_SPREAD_DP = 12;
 /** Structure finer than this, such as coordinates rounded to the sensor pitch, does not separate clusters. */
 const RESOLUTION_DP = 4;
-const PRIOR_STRAY_COUNT = 1;
+const PRIOR_OUTLIER_COUNT = 1;
 const LOG_TWO_PI = Math.log(2 * Math.PI);
 
 export interface Cluster {
@@ -35,7 +35,7 @@ export function createCluster(moments: Moments, screenArea: number): Cluster {
     return { moments, cost };
 }
 
-/** Returns the cost, on the scale of `createCluster`, of `strayCount` points that are uniform over `screenArea`. */
-export function getStrayCost(strayCount: number, screenArea: number): number {
-    return strayCount * Math.log(screenArea) - getLogGamma(strayCount + PRIOR_STRAY_COUNT);
+/** Returns the cost, on the scale of `createCluster`, of `outlierCount` points that are uniform over `screenArea`. */
+export function getOutlierCost(outlierCount: number, screenArea: number): number {
+    return outlierCount * Math.log(screenArea) - getLogGamma(outlierCount + PRIOR_OUTLIER_COUNT);
 }

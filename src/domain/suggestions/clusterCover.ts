@@ -1,9 +1,8 @@
 import { constrainRect } from '../areaLimits';
-import { createRectFromEdges, normalizeRect, type Point, type Rect, type Size } from '../geometry';
+import { createRectFromEdges, getRectArea, normalizeRect, type Point, type Rect, type Size } from '../geometry';
 import type { EvidencePoint } from './evidencePoints';
 import { fitInterval, getRange, MISS_COST } from './margins';
 import { getMoments } from './moments';
-import { getRectArea } from './rectArea';
 
 /** A tail has this factor times the square root of the point count. */
 const TAIL_SIZE_FACTOR = 0.8;
@@ -13,7 +12,7 @@ const MIN_STEP_POINT_COUNT = 3;
 
 export interface FitContext {
     usableSize: Size;
-    /** The number of evidence points, strays included. */
+    /** The number of evidence points, outliers included. */
     pointCount: number;
 }
 
@@ -38,19 +37,19 @@ function createStaircase(
     const residuals = points.map(point => point.y - slope * point.x);
     const length = getRange(positions);
     const stepDepth = (Math.abs(slope) * length) / stepCount;
-    const across = fitInterval(residuals, tailSize, { pointValue, sideLength: length, stepDepth });
-    const thickness = across.end - across.start + 2 * stepDepth;
-    const along = fitInterval(positions, tailSize, { pointValue, sideLength: thickness, stepDepth: 0 });
+    const residualInterval = fitInterval(residuals, tailSize, { pointValue, sideLength: length, stepDepth });
+    const thickness = residualInterval.end - residualInterval.start + 2 * stepDepth;
+    const positionInterval = fitInterval(positions, tailSize, { pointValue, sideLength: thickness, stepDepth: 0 });
     // A longer margin would produce an end step that contains no point.
     const maxMargin = stepCount > 1 ? length / stepCount : Infinity;
-    const start = Math.max(along.start, Math.min(...positions) - maxMargin, 0);
-    const end = Math.min(along.end, Math.max(...positions) + maxMargin, maxX);
+    const start = Math.max(positionInterval.start, Math.min(...positions) - maxMargin, 0);
+    const end = Math.min(positionInterval.end, Math.max(...positions) + maxMargin, maxX);
     const stepLength = (end - start) / stepCount;
     return Array.from({ length: stepCount }, (_, index) => {
         const left = start + index * stepLength;
         const right = left + stepLength;
-        const top = across.start + Math.min(slope * left, slope * right);
-        const bottom = across.end + Math.max(slope * left, slope * right);
+        const top = residualInterval.start + Math.min(slope * left, slope * right);
+        const bottom = residualInterval.end + Math.max(slope * left, slope * right);
         return createRectFromEdges(left, top, right, bottom);
     });
 }

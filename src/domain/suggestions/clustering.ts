@@ -1,4 +1,4 @@
-import { type Cluster, createCluster, getStrayCost } from './clusterCost';
+import { type Cluster, createCluster, getOutlierCost } from './clusterCost';
 import type { EvidencePoint } from './evidencePoints';
 import { combineMoments, getMoments, getPointMoments } from './moments';
 
@@ -80,19 +80,19 @@ function mergeClusters(initialClusters: Cluster[], screenArea: number): Cluster[
     return bestClusters;
 }
 
-/** Moves each point to the cluster where it costs least, and omits it when it costs less as a stray. */
+/** Moves each point to the cluster where it costs least, and omits it when it costs less as an outlier. */
 function reassignPoints(
     points: readonly EvidencePoint[],
     clusters: readonly Cluster[],
-    strayCount: number,
+    outlierCount: number,
     screenArea: number,
 ): EvidencePoint[][] {
     const candidates = clusters.filter(cluster => cluster.moments.count > 1);
-    const strayCost = getStrayCost(strayCount + 1, screenArea) - getStrayCost(strayCount, screenArea);
+    const outlierCost = getOutlierCost(outlierCount + 1, screenArea) - getOutlierCost(outlierCount, screenArea);
     const groups = groupPoints<Cluster | EvidencePoint>(points, point => {
         const pointMoments = getPointMoments(point);
         let owner: Cluster | EvidencePoint = point;
-        let lowestCost = strayCost;
+        let lowestCost = outlierCost;
         for (const cluster of candidates) {
             const cost = createCluster(combineMoments(cluster.moments, pointMoments), screenArea).cost - cluster.cost;
             if (cost < lowestCost) {
@@ -105,29 +105,29 @@ function reassignPoints(
     return groups.filter(group => group.length > 1);
 }
 
-/** Keeps the densest `groups`, as many as give the lowest total cost when all other points count as strays. */
+/** Keeps the densest `groups`, as many as give the lowest total cost when all other points count as outliers. */
 function selectSignificantGroups(groups: EvidencePoint[][], pointCount: number, screenArea: number): EvidencePoint[][] {
     const candidates = groups
         .map(group => ({ group, cost: createCluster(getMoments(group), screenArea).cost }))
         .sort((first, second) => first.cost / first.group.length - second.cost / second.group.length);
-    let strayCount = pointCount;
+    let outlierCount = pointCount;
     let clusterCost = 0;
-    const totalCosts = [getStrayCost(strayCount, screenArea)];
+    const totalCosts = [getOutlierCost(outlierCount, screenArea)];
     for (const { group, cost } of candidates) {
-        strayCount -= group.length;
+        outlierCount -= group.length;
         clusterCost += cost;
-        totalCosts.push(clusterCost + getStrayCost(strayCount, screenArea));
+        totalCosts.push(clusterCost + getOutlierCost(outlierCount, screenArea));
     }
     return candidates.slice(0, totalCosts.indexOf(Math.min(...totalCosts))).map(({ group }) => group);
 }
 
-/** Partitions `points` into round or elongated clusters and omits the strays. `screenArea` is in dp². */
+/** Partitions `points` into round or elongated clusters and omits the outliers. `screenArea` is in dp². */
 export function findClusters(points: readonly EvidencePoint[], screenArea: number): EvidencePoint[][] {
     let groups = groupByCell(points, INITIAL_CELL_SIZE_DP);
     for (let iteration = 0; iteration < REASSIGNMENT_COUNT; iteration++) {
-        const strayCount = groups.reduce((count, group) => count - group.length, points.length);
+        const outlierCount = groups.reduce((count, group) => count - group.length, points.length);
         const clusters = groups.map(group => createCluster(getMoments(group), screenArea));
-        const reassignedGroups = reassignPoints(points, mergeClusters(clusters, screenArea), strayCount, screenArea);
+        const reassignedGroups = reassignPoints(points, mergeClusters(clusters, screenArea), outlierCount, screenArea);
         groups = selectSignificantGroups(reassignedGroups, points.length, screenArea);
     }
     return groups;

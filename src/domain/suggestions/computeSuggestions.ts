@@ -1,4 +1,5 @@
 import { exceedsMaxCoverage } from '../areaLimits';
+import { getDowns } from '../detection/touchSample';
 import { EPSILON, getUnionArea, type Point, type Rect, type Size } from '../geometry';
 import { groupContacts } from './contacts';
 import { computeFittedSuggestions, type FittedSuggestions } from './fittedSuggestions';
@@ -61,10 +62,7 @@ export function areTouchesScattered(contactCount: number): boolean {
 
 /** Returns the share (0 to 1) of the downs in `samples` that are inside `rects`; 0 without downs. */
 export function getContainedShare(samples: readonly InputSample[], rects: readonly Rect[]): number {
-    return getPointShare(
-        samples.filter(sample => sample.action === 'down'),
-        rects,
-    );
+    return getPointShare(getDowns(samples), rects);
 }
 
 /** True when both lists have rectangles and the regions that they cover are different enough to offer a choice. */

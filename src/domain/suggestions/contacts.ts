@@ -1,4 +1,4 @@
-import type { Point } from '../geometry';
+import { getDistance, type Point } from '../geometry';
 import type { InputSample } from './suggestionTypes';
 
 /** One pointer from its 'down' to its 'up'. */
@@ -20,7 +20,7 @@ function isInUsableRegion({ x, y }: Point): boolean {
 
 function getDistanceFromEnd(contact: Contact, point: Point): number {
     const lastSample = contact.samples[contact.samples.length - 1] ?? contact.start;
-    return Math.hypot(lastSample.x - point.x, lastSample.y - point.y);
+    return getDistance(lastSample, point);
 }
 
 function findOpenContact(openContacts: readonly Contact[], sample: InputSample): Contact | undefined {

@@ -1,4 +1,5 @@
 import type { Point, Size } from '../geometry';
+import { subsampleItems } from '../subsampling';
 import type { Contact } from './contacts';
 
 /** More starts than this cost time and barely change the fit. */
@@ -7,18 +8,11 @@ const MIN_HOLD_DURATION_MS = 1000;
 /** The shortest interval between the recorded moves of one pointer. */
 const MOVE_INTERVAL_MS = 100;
 const MAX_PATH_POINT_COUNT = 60;
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** In dp. */
 export interface EvidencePoint extends Point {
     /** False for the start of a contact. */
     isOnPath: boolean;
-}
-
-/** Keeps about `targetCount` items. Unlike a fixed stride, the golden ratio cannot alias with alternating faults. */
-function subsampleItems<Item>(items: readonly Item[], targetCount: number): Item[] {
-    const keptShare = targetCount / items.length;
-    return items.filter((_, index) => (index * GOLDEN_RATIO) % 1 < keptShare);
 }
 
 /** The sample count gives a lower bound for traces whose timestamps are absent or in another unit. */

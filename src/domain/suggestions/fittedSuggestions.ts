@@ -1,12 +1,21 @@
 import { exceedsMaxCoverage } from '../areaLimits';
-import { containsPoint, getBoundingRect, getUnionArea, scaleRect, type Point, type Rect, type Size } from '../geometry';
+import {
+    containsPoint,
+    getBoundingRect,
+    getRectArea,
+    getUnionArea,
+    normalizePoint,
+    type Point,
+    type Rect,
+    scaleRect,
+    type Size,
+} from '../geometry';
 import { coverCluster, type FitContext, getMaxRectCount } from './clusterCover';
 import { findClusters } from './clustering';
 import type { Contact } from './contacts';
 import { type EvidencePoint, getEvidencePoints } from './evidencePoints';
 import { MISS_COST } from './margins';
-import { getPointsOutside } from './pointCoverage';
-import { getRectArea } from './rectArea';
+import { compareTouchCounts, countPointsByRect } from './pointCoverage';
 import { MAX_SUGGESTION_COUNT, type SuggestedRect } from './suggestionTypes';
 
 /** The share of the screen that one more rectangle must save. */
@@ -83,12 +92,12 @@ function reduceFaults(faults: Fault[], context: FitContext): Fault[] {
     if (!merge || (merge.addedCost > RECT_COST && faults.length <= MAX_SUGGESTION_COUNT)) {
         return faults;
     }
-    const weakestFault = faults.reduce((weakest, fault) =>
-        getBenefit(fault, context) < getBenefit(weakest, context) ? fault : weakest,
+    const leastBeneficialFault = faults.reduce((leastBeneficial, fault) =>
+        getBenefit(fault, context) < getBenefit(leastBeneficial, context) ? fault : leastBeneficial,
     );
-    if (merge.addedCost > getBenefit(weakestFault, context)) {
+    if (merge.addedCost > getBenefit(leastBeneficialFault, context)) {
         return reduceFaults(
-            faults.filter(fault => fault !== weakestFault),
+            faults.filter(fault => fault !== leastBeneficialFault),
             context,
         );
     }
@@ -102,10 +111,10 @@ function getTotalCost(faults: readonly Fault[]): number {
 
 /** Tries every distribution of MAX_SUGGESTION_COUNT rectangles among `faults`, and returns the cheapest. */
 function allocateRects(faults: readonly Fault[], context: FitContext): Fault[] {
-    const spareCount = MAX_SUGGESTION_COUNT - faults.length;
+    const extraRectCount = MAX_SUGGESTION_COUNT - faults.length;
     let allocations: Fault[][] = [[]];
     for (const { points } of faults) {
-        const maxRectCount = Math.min(getMaxRectCount(points), spareCount + 1);
+        const maxRectCount = Math.min(getMaxRectCount(points), extraRectCount + 1);
         const variants = Array.from({ length: maxRectCount }, (_, index) => createFault(points, index + 1, context));
         allocations = allocations
             .flatMap(allocation => variants.map(variant => [...allocation, variant]))
@@ -130,12 +139,10 @@ function countTouches(
     contacts: readonly Contact[],
     pathPoints: readonly Point[],
 ): SuggestedRect[] {
-    let remainingStarts: readonly Point[] = contacts.map(contact => contact.start);
-    return rects.map(rect => {
-        const previousCount = remainingStarts.length;
-        remainingStarts = getPointsOutside(remainingStarts, rect);
+    const starts = contacts.map(contact => contact.start);
+    return countPointsByRect(starts, rects).map(rect => {
         const minimumCount = pathPoints.some(point => containsPoint(rect, point)) ? 1 : 0;
-        return { ...rect, touchCount: Math.max(previousCount - remainingStarts.length, minimumCount) };
+        return { ...rect, touchCount: Math.max(rect.touchCount, minimumCount) };
     });
 }
 
@@ -146,13 +153,9 @@ export function computeFittedSuggestions(contacts: readonly Contact[], usableSiz
         .map(cluster => createCandidateFault(cluster, context))
         .filter(fault => getBenefit(fault, context) > RECT_COST);
     const faults = limitCoverage(allocateRects(reduceFaults(candidates, context), context), context);
-    const pathPoints = points
-        .filter(point => point.isOnPath)
-        .map(({ x, y }) => ({ x: x / usableSize.width, y: y / usableSize.height }));
+    const pathPoints = points.filter(point => point.isOnPath).map(point => normalizePoint(point, usableSize));
     return {
-        rects: countTouches(getRects(faults), contacts, pathPoints).sort(
-            (first, second) => second.touchCount - first.touchCount,
-        ),
+        rects: countTouches(getRects(faults), contacts, pathPoints).sort(compareTouchCounts),
         explainedShare: faults.reduce((total, fault) => total + fault.points.length / points.length, 0),
     };
 }

@@ -1,7 +1,14 @@
 import { constrainRect } from '../areaLimits';
-import { createRectFromEdges, EPSILON, getBoundingRect, getIntersectionArea, type Size } from '../geometry';
+import {
+    createRectFromEdges,
+    EPSILON,
+    getBoundingRect,
+    getIntersectionArea,
+    getRectArea,
+    type Size,
+} from '../geometry';
 import type { Contact } from './contacts';
-import { getRectArea } from './rectArea';
+import { compareTouchCounts } from './pointCoverage';
 import { MAX_SUGGESTION_COUNT, type SuggestedRect } from './suggestionTypes';
 
 const COLUMN_COUNT = 20;
@@ -100,8 +107,5 @@ export function computeGridSuggestions(contacts: readonly Contact[], usableSize:
     for (const cell of cells.values()) {
         rects.push(createPaddedRect(extractConnectedCells(cells, cell), usableSize));
     }
-    return rects
-        .reduce(insertMergedRect, [])
-        .sort((first, second) => second.touchCount - first.touchCount)
-        .slice(0, MAX_SUGGESTION_COUNT);
+    return rects.reduce(insertMergedRect, []).sort(compareTouchCounts).slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -41,21 +41,24 @@ function getBreakEvenDistance(
 }
 
 /**
- * Returns the position of the side beyond the largest of `descending` (dp), as the further of two estimates. One
+ * Returns the position of the side beyond the largest of `descendingValues` (dp), as the further of two estimates. One
  * assumes that the density decays as it does over the outermost `tailSize` points. The other assumes that it is
  * constant and ends about one mean gap beyond the outermost point.
  */
-function getSidePosition(descending: readonly number[], tailSize: number, costs: SideCosts): number {
-    const threshold = descending[tailSize] ?? 0;
-    const totalExcess = descending.slice(0, tailSize).reduce((total, value) => total + value - threshold, 0);
+function getSidePosition(descendingValues: readonly number[], tailSize: number, costs: SideCosts): number {
+    const threshold = descendingValues[tailSize] ?? 0;
+    const totalExcess = descendingValues.slice(0, tailSize).reduce((total, value) => total + value - threshold, 0);
     const decayPosition = threshold + Math.max(getBreakEvenDistance(totalExcess, tailSize, tailSize, costs), 0);
-    const cutoffMargin = getBreakEvenDistance(getRange(descending), descending.length - 1, 1, costs);
-    return cutoffMargin > 0 ? Math.max(decayPosition, (descending[0] ?? 0) + cutoffMargin) : decayPosition;
+    const cutoffMargin = getBreakEvenDistance(getRange(descendingValues), descendingValues.length - 1, 1, costs);
+    return cutoffMargin > 0 ? Math.max(decayPosition, (descendingValues[0] ?? 0) + cutoffMargin) : decayPosition;
 }
 
 /** Returns the interval worth blocking around `coordinates` (dp). `tailSize` is less than their number. */
 export function fitInterval(coordinates: readonly number[], tailSize: number, costs: SideCosts): Interval {
-    const descending = [...coordinates].sort((first, second) => second - first);
-    const mirrored = descending.map(value => -value).reverse();
-    return { start: -getSidePosition(mirrored, tailSize, costs), end: getSidePosition(descending, tailSize, costs) };
+    const descendingValues = [...coordinates].sort((first, second) => second - first);
+    const mirroredValues = descendingValues.map(value => -value).reverse();
+    return {
+        start: -getSidePosition(mirroredValues, tailSize, costs),
+        end: getSidePosition(descendingValues, tailSize, costs),
+    };
 }

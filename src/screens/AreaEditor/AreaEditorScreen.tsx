@@ -58,7 +58,13 @@ export function AreaEditorScreen({ route }: ScreenProps<'AreaEditor'>): ReactNod
             ) : (
                 <TrackedSurface listener={gestureListener} testID="editor-map" />
             )}
-            <EditorToolbar {...{ store, layout, placement }} onSave={saveDraft} onDiscard={requestDiscard} />
+            <EditorToolbar
+                store={store}
+                layout={layout}
+                placement={placement}
+                onSave={saveDraft}
+                onDiscard={requestDiscard}
+            />
             <AreaMenu store={store} bounds={panelBounds} obstacles={obstacles} toolbarRect={placement.rect} />
             <EditorDialogs store={store} onDiscard={discardDraft} />
         </View>

@@ -6,7 +6,7 @@ import type { Point, Rect } from '../../domain/geometry';
 
 export type ToolbarSection = 'add' | 'adjust';
 
-export interface EditorState {
+interface EditorState {
     draft: Draft;
     drag: { target: DragTarget; isStalled: boolean } | null;
     /** In fractions. The only value that changes on a drag frame. */

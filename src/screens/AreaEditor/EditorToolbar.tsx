@@ -10,6 +10,7 @@ import { exceedsMaxCoverage, getCoverage, MAX_AREA_COUNT, MAX_COVERAGE } from '.
 import type { BlockArea } from '../../domain/blockArea';
 import { getSelectedArea, redoEdit, undoEdit } from '../../domain/editing/draft';
 import { formatPercent } from '../../domain/formatting';
+import { getRectCenter } from '../../domain/geometry';
 import { useStoreState } from '../../hooks/useStoreState';
 import { SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/ThemeProvider';
@@ -56,8 +57,7 @@ export function EditorToolbar({ store, layout, placement, onSave, onDiscard }: P
     const selectedArea = getSelectedArea(draft);
 
     // A section opens toward the middle of the screen, so the buttons that opened it do not move.
-    const { rect } = placement;
-    const opensUpward = rect.y + rect.height / 2 > layout.panelBounds.y + layout.panelBounds.height / 2;
+    const opensUpward = getRectCenter(placement.rect).y > getRectCenter(layout.panelBounds).y;
     const sectionContent = section !== null && (
         <View style={[styles.section, opensUpward && styles.upperSection]}>
             {section === 'add' && <AddSection store={store} usableSize={layout.usableSize} />}
@@ -67,18 +67,21 @@ export function EditorToolbar({ store, layout, placement, onSave, onDiscard }: P
         </View>
     );
 
-    function toggleSection(name: ToolbarSection): void {
-        if (section === name) {
+    function toggleSection(targetSection: ToolbarSection): void {
+        if (section === targetSection) {
             store.setSection(null);
-        } else if (name === 'adjust' || checkAreaCount()) {
-            store.setSection(name);
+        } else if (targetSection === 'adjust' || checkAreaCount()) {
+            store.setSection(targetSection);
         }
     }
 
     return (
         <ToolbarPressContext value={placement.postponeRelocation}>
             <ToolbarFrame
-                {...{ layout, placement, isHidden, opensUpward }}
+                layout={layout}
+                placement={placement}
+                isHidden={isHidden}
+                opensUpward={opensUpward}
                 hasSection={section !== null}
                 revealedArea={section === 'adjust' ? selectedArea : undefined}>
                 {opensUpward && sectionContent}

@@ -15,7 +15,7 @@ import { useHaptics } from '../../theme/haptics';
 import type { ColorRole } from '../../theme/palette';
 import type { EditorStore } from './EditorStore';
 
-export interface AreaCommand {
+interface AreaCommand {
     label: string;
     icon: LucideIcon;
     color: ColorRole;

@@ -5,9 +5,9 @@ import { BurstDetector } from '../../domain/editing/BurstDetector';
 import { getSelectedArea } from '../../domain/editing/draft';
 import type { DraftArea } from '../../domain/editing/draftAreas';
 import { computeDragRect, countTouchedEdges } from '../../domain/editing/dragGeometry';
-import { findAreaAt, findDragTarget, getDistance } from '../../domain/editing/handles';
+import { findAreaAt, findDragTarget } from '../../domain/editing/handles';
 import type { GestureListener } from '../../domain/editing/PointerTracker';
-import type { Point } from '../../domain/geometry';
+import { getDistance, type Point } from '../../domain/geometry';
 import { useHaptics } from '../../theme/haptics';
 import type { EditorStore } from './EditorStore';
 import { useAreaActions } from './useAreaActions';
@@ -22,8 +22,8 @@ export function useMapGestures(store: EditorStore, { region, scale, usableSize }
     const showToast = useToast();
     const performHaptic = useHaptics();
     const { addArea, checkAreaCount } = useAreaActions(store);
-    const [tapBursts] = useState(() => new BurstDetector());
-    const [longPressBursts] = useState(() => new BurstDetector());
+    const [tapBurstDetector] = useState(() => new BurstDetector());
+    const [longPressBurstDetector] = useState(() => new BurstDetector());
     // Only a tap on the selected area is redundant, so a user who alternates between areas is never taken for a fault.
     const [retappedAreaIds] = useState(() => new Set<string>());
     const stuckPoints = useRef<Point[]>([]);
@@ -38,7 +38,7 @@ export function useMapGestures(store: EditorStore, { region, scale, usableSize }
         if (areaId !== undefined && areaId === store.getState().draft.selectedAreaId) {
             retappedAreaIds.add(areaId);
         }
-        return tapBursts.recordTap(areaId, Date.now()) && (areaId === undefined || retappedAreaIds.has(areaId));
+        return tapBurstDetector.recordTap(areaId, Date.now()) && (areaId === undefined || retappedAreaIds.has(areaId));
     }
 
     return {
@@ -95,8 +95,10 @@ export function useMapGestures(store: EditorStore, { region, scale, usableSize }
         },
         onLongPressStart(point) {
             const area = findArea(point);
-            const isAtFault = stuckPoints.current.some(stuckPoint => getDistance(stuckPoint, point) <= STUCK_RADIUS_DP);
-            if (area === undefined || isAtFault || longPressBursts.recordTap(area.id, Date.now())) {
+            const isNearStuckPoint = stuckPoints.current.some(
+                stuckPoint => getDistance(stuckPoint, point) <= STUCK_RADIUS_DP,
+            );
+            if (area === undefined || isNearStuckPoint || longPressBurstDetector.recordTap(area.id, Date.now())) {
                 return false;
             }
             store.setMenu({ areaId: area.id, anchor: point });
@@ -108,6 +110,7 @@ export function useMapGestures(store: EditorStore, { region, scale, usableSize }
             if (isStuck) {
                 stuckPoints.current.push(point);
             }
+            // The anchor is the press's own origin object, so a menu that another press opened is left alone.
             if (menu?.anchor !== point) {
                 return;
             }

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { clampPosition, findClearPosition, type Obstacle } from '../../domain/editing/placement';
+import type { Obstacle } from '../../domain/editing/obstacles';
+import { clampPosition, findClearPosition } from '../../domain/editing/placement';
 import { clampNumber, type Point, type Rect } from '../../domain/geometry';
 import { useStoreState } from '../../hooks/useStoreState';
 import type { EditorStore } from './EditorStore';
@@ -25,7 +26,10 @@ export interface ToolbarPlacement {
 
 /** Keeps the toolbar clear of `obstacles`: at once after a drag, and only after a pause when a button was used. */
 export function useToolbarPlacement(store: EditorStore, bounds: Rect, obstacles: Obstacle[]): ToolbarPlacement {
-    const isInUse = useStoreState(store, ({ section, dialog, menu }) => (section ?? dialog ?? menu) !== null);
+    const isInUse = useStoreState(
+        store,
+        ({ section, dialog, menu }) => section !== null || dialog !== null || menu !== null,
+    );
     const isDragging = useStoreState(store, state => state.drag !== null);
     const width = clampNumber(bounds.width - SIDE_CLEARANCE, MIN_WIDTH, MAX_WIDTH);
     const [height, setHeight] = useState(ESTIMATED_HEIGHT);

@@ -1,10 +1,10 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Pointer from 'lucide-react-native/icons/pointer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { FailureCard } from '../../components/FailureCard';
 import { IconSquare } from '../../components/IconSquare';
 import { LoadingCard } from '../../components/LoadingCard';
 import { MessageCard } from '../../components/MessageCard';
@@ -21,12 +21,9 @@ export function BlockedTouchesScreen({ navigation }: ScreenProps<'BlockedTouches
         <Page title="Blocked touches" subtitle="What your areas absorbed" onBack={navigation.goBack}>
             {status === 'loading' && <LoadingCard label="Loading the counts" />}
             {status === 'failed' && (
-                <MessageCard
-                    illustration={<IconSquare icon={TriangleAlert} tone="warning" size={56} />}
-                    title="Couldn’t read the counts"
-                    message="Blocking is not affected.">
+                <FailureCard title="Couldn’t read the counts" message="Blocking is not affected.">
                     <ActionButton icon={RotateCcw} label="Try again" onPress={reloadSummary} />
-                </MessageCard>
+                </FailureCard>
             )}
             {status === 'ready' && summary.weekCount === 0 && (
                 <MessageCard

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Animated, Easing, StyleSheet } from 'react-native';
 import { type DisplayGeometry, getUsableRect } from '../../domain/displayGeometry';
-import type { Point } from '../../domain/geometry';
+import { convertFromFractions, type Point } from '../../domain/geometry';
 import { usePalette } from '../../theme/ThemeProvider';
 
 const RADIUS = 26;
@@ -11,7 +11,7 @@ const DURATION_MS = 900;
 export function LatestTouchRing({ touch, geometry }: { touch: Point; geometry: DisplayGeometry }): ReactNode {
     const palette = usePalette();
     const [progress] = useState(() => new Animated.Value(0));
-    const { x, y, width, height } = getUsableRect(geometry);
+    const center = convertFromFractions(touch, getUsableRect(geometry));
 
     useEffect(() => {
         const animation = Animated.timing(progress, {
@@ -26,8 +26,8 @@ export function LatestTouchRing({ touch, geometry }: { touch: Point; geometry: D
 
     const ringStyle = {
         borderColor: palette.touch,
-        left: x + touch.x * width - RADIUS,
-        top: y + touch.y * height - RADIUS,
+        left: center.x - RADIUS,
+        top: center.y - RADIUS,
         opacity: progress.interpolate({ inputRange: [0, 1], outputRange: [1, 0] }),
         transform: [{ scale: progress.interpolate({ inputRange: [0, 1], outputRange: [0.3, 1] }) }],
     };

@@ -1,10 +1,8 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/ActionButton';
-import { IconSquare } from '../../components/IconSquare';
+import { FailureCard } from '../../components/FailureCard';
 import { LoadingCard } from '../../components/LoadingCard';
-import { MessageCard } from '../../components/MessageCard';
 import { Page } from '../../components/Page';
 import type { ScreenProps } from '../../constants/routes';
 import type { DetectionRun } from '../../domain/detection/detectionRun';
@@ -26,28 +24,21 @@ function getTitle(run: DetectionRun): string {
 export function DetectionResultScreen({ navigation, route }: ScreenProps<'DetectionResult'>): ReactNode {
     const run = useRuns().find(({ id }) => id === route.params.runId);
     const { result, hasFailed, reloadResult } = useRunResult(run);
-    const warningIcon = <IconSquare icon={TriangleAlert} tone="warning" size={56} />;
     const newRunButton = <ActionButton label="Start a new run" onPress={() => navigation.popTo('DetectionSetup')} />;
 
     function renderContent(): ReactNode {
         if (run === undefined) {
             return (
-                <MessageCard
-                    illustration={warningIcon}
-                    title="This run was removed"
-                    message="Newer runs have replaced it.">
+                <FailureCard title="This run was removed" message="Newer runs have replaced it.">
                     {newRunButton}
-                </MessageCard>
+                </FailureCard>
             );
         }
         if (result === undefined) {
             return hasFailed ? (
-                <MessageCard
-                    illustration={warningIcon}
-                    title="Couldn’t open this run"
-                    message="Your areas are not affected.">
+                <FailureCard title="Couldn’t open this run" message="Your areas are not affected.">
                     <ActionButton icon={RotateCcw} label="Try again" onPress={reloadResult} />
-                </MessageCard>
+                </FailureCard>
             ) : (
                 <LoadingCard label="Loading the run" />
             );
@@ -63,12 +54,11 @@ export function DetectionResultScreen({ navigation, route }: ScreenProps<'Detect
         return result.samples.length > 0 ? (
             <TouchResult run={run} result={result} />
         ) : (
-            <MessageCard
-                illustration={warningIcon}
+            <FailureCard
                 title="This run’s touches couldn’t be read"
                 message="The saved recording is damaged. Your areas are not affected.">
                 {newRunButton}
-            </MessageCard>
+            </FailureCard>
         );
     }
 

@@ -44,7 +44,7 @@ function Figure({
 }
 
 function createMarks({ areas, items }: SuggestionList): MapMark[] {
-    const acceptedAreaIds = items.map(({ status }) => status.kind === 'accepted' && status.area.id);
+    const acceptedAreaIds = items.flatMap(({ status }) => (status.kind === 'accepted' ? [status.area.id] : []));
     return [
         ...getEnabledAreas(areas)
             .filter(area => !acceptedAreaIds.includes(area.id))

@@ -44,7 +44,7 @@ export function useSuggestionActions(run: DetectionRun, list: SuggestionList): S
         try {
             const savedAreas = await saveAreas();
             const decisions = savedAreas.map(
-                (area, position) => [items[position]!.index, { accepted: true, areaId: area.id }] as const,
+                (area, itemIndex) => [items[itemIndex]!.index, { accepted: true, areaId: area.id }] as const,
             );
             await runStore.recordDecisions(run, new Map(decisions));
             openEditor(savedAreas[0]?.id);

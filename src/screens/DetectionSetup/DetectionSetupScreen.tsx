@@ -11,14 +11,13 @@ import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useCompactLayout } from '../../components/useCompactLayout';
 import type { ScreenProps } from '../../constants/routes';
-import { useServices } from '../../context/ServicesContext';
 import { CAPTURE_DURATIONS_SEC } from '../../domain/detection/detectionRun';
 import { formatCaptureDuration } from '../../domain/detection/runLabels';
 import type { Point } from '../../domain/geometry';
 import { usePermissionRequest } from '../../hooks/usePermissionRequest';
-import { usePermission, useStoreState } from '../../hooks/useStoreState';
+import { useIsOtherPanel, usePermission } from '../../hooks/useStoreState';
 import { EarlierRuns } from './EarlierRuns';
-import { RestingPhone } from './RestingPhone';
+import { PhoneIllustration } from './PhoneIllustration';
 
 const DEFAULT_DURATION_SEC = 300;
 const DURATION_SEGMENTS = CAPTURE_DURATIONS_SEC.map(value => ({ value, label: formatCaptureDuration(value) }));
@@ -32,7 +31,7 @@ const INSTRUCTIONS = [
 export function DetectionSetupScreen({ navigation, route }: ScreenProps<'DetectionSetup'>): ReactNode {
     const durationSec = route.params?.durationSec ?? DEFAULT_DURATION_SEC;
     const hasPermission = usePermission('overlay');
-    const isOtherPanel = useStoreState(useServices().configurationStore, state => state.isOtherPanel);
+    const isOtherPanel = useIsOtherPanel();
     const isCompact = useCompactLayout();
     const { requestPermission, guidanceDialog } = usePermissionRequest();
     const startTapPosition = useRef<Point>(undefined);
@@ -55,7 +54,7 @@ export function DetectionSetupScreen({ navigation, route }: ScreenProps<'Detecti
                 />
             )}
             <Card>
-                {!isCompact && <RestingPhone />}
+                {!isCompact && <PhoneIllustration />}
                 <NumberedSteps steps={INSTRUCTIONS} />
             </Card>
             <Section title="Duration">

@@ -15,6 +15,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useCompactLayout } from '../../components/useCompactLayout';
 import { APPEARANCE_LABELS } from '../../constants/labels';
+import { OVERLAY_PERMISSION_REASON } from '../../constants/permissionGuidance';
 import type { AppNavigation } from '../../constants/routes';
 import { useServices } from '../../context/ServicesContext';
 import { getEnabledAreas } from '../../domain/blockArea';
@@ -114,7 +115,7 @@ export function BlockingCard({ onGrant }: { onGrant: () => void }): ReactNode {
                 <AppDialog
                     icon={Layers}
                     title="Blocking needs a permission"
-                    message="Stillglass can only block touches if it may display over other apps."
+                    message={OVERLAY_PERMISSION_REASON}
                     onDismiss={() => setRefusal(null)}
                     confirmation={{ label: 'Grant', onPress: applyFix }}
                 />

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Power from 'lucide-react-native/icons/power';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
@@ -7,9 +6,9 @@ import type { ReactNode } from 'react';
 import { NoticeCard } from '../../components/NoticeCard';
 import type { AppNavigation } from '../../constants/routes';
 import { useServices } from '../../context/ServicesContext';
-import type { OffReason, PermissionKind } from '../../domain/blockingStatus';
+import type { OffReason } from '../../domain/blockingStatus';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
-import { useBlockingStatus, usePermission, useSetting, useStoreState } from '../../hooks/useStoreState';
+import { useBlockingStatus, useIsOtherPanel, usePermission } from '../../hooks/useStoreState';
 
 const OFF_REASON_TEXTS: Record<Exclude<OffReason, 'permissionLost'>, { title: string; message: string }> = {
     crashed: { title: 'Blocking stopped', message: 'It ran into a problem twice, so it was turned off.' },
@@ -17,17 +16,13 @@ const OFF_REASON_TEXTS: Record<Exclude<OffReason, 'permissionLost'>, { title: st
     restarted: { title: 'Off since the restart', message: '“Start after restart” was off in Settings.' },
 };
 
-interface Props {
-    onRequestPermission: (kind: PermissionKind) => Promise<void>;
-}
-
-/** Says why blocking is not working as the user expects, and offers the fix. The gravest reason is shown alone. */
-export function BlockingNotices({ onRequestPermission }: Props): ReactNode {
+/** Says why blocking is not working as the user expects, and offers the fix. Only the most severe reason is shown. */
+export function BlockingNotices({ onGrant }: { onGrant: () => Promise<void> }): ReactNode {
     const navigation = useNavigation<AppNavigation>();
-    const { blockingStore, configurationStore } = useServices();
+    const { blockingStore } = useServices();
     const { offReason } = useBlockingStatus();
     const hasOverlayPermission = usePermission('overlay');
-    const isOtherPanel = useStoreState(configurationStore, configuration => configuration.isOtherPanel);
+    const isOtherPanel = useIsOtherPanel();
     const reportError = useErrorReporter();
 
     if (!hasOverlayPermission) {
@@ -40,7 +35,7 @@ export function BlockingNotices({ onRequestPermission }: Props): ReactNode {
                         ? 'Blocking stopped because display over other apps was turned off.'
                         : 'Allow display over other apps to start blocking.'
                 }
-                action={{ label: 'Grant', onPress: () => onRequestPermission('overlay') }}
+                action={{ label: 'Grant', onPress: onGrant }}
             />
         );
     }
@@ -64,22 +59,4 @@ export function BlockingNotices({ onRequestPermission }: Props): ReactNode {
         );
     }
     return null;
-}
-
-/** Belongs below the master switch: it appears when blocking starts, and must not move the switch from under a finger. */
-export function NotificationNotice({ onRequestPermission }: Props): ReactNode {
-    const { state } = useBlockingStatus();
-    const hasPermission = usePermission('notifications');
-    const isNotificationEnabled = useSetting('notificationEnabled');
-    if (state === 'off' || hasPermission || !isNotificationEnabled) {
-        return null;
-    }
-    return (
-        <NoticeCard
-            icon={BellOff}
-            title="Notifications are off"
-            message="Allow them to pause and resume from any app."
-            action={{ label: 'Allow', onPress: () => onRequestPermission('notifications') }}
-        />
-    );
 }

@@ -1,27 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import { type ReactNode, useState } from 'react';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { HeaderButton } from '../../components/HeaderButton';
 import { Page } from '../../components/Page';
-import { TapShield } from '../../components/TapShield';
 import type { ScreenProps } from '../../constants/routes';
 import { usePermissionRequest } from '../../hooks/usePermissionRequest';
 import { useAreas } from '../../hooks/useStoreState';
 import { AreaOverview } from './AreaOverview';
 import { BlockingCard } from './BlockingCard';
-import { BlockingNotices, NotificationNotice } from './BlockingNotices';
+import { BlockingNotices } from './BlockingNotices';
 import { DataNotices } from './DataNotices';
 import { NavigationRows } from './NavigationRows';
 import { NoAreasCard } from './NoAreasCard';
+import { NotificationNotice } from './NotificationNotice';
 
 /** The second tap of a double tap on the editor's Save would land on Home's switches. */
-function ReturnShield(): ReactNode {
+function RefocusTapGuard(): ReactNode {
     const isFocused = useIsFocused();
-    const [wasCovered, setWasCovered] = useState(false);
-    if (!isFocused && !wasCovered) {
-        setWasCovered(true);
+    const [hasLostFocus, setHasLostFocus] = useState(false);
+    if (!isFocused && !hasLostFocus) {
+        setHasLostFocus(true);
     }
-    return isFocused && wasCovered && <TapShield />;
+    return isFocused && hasLostFocus && <DoubleTapGuard />;
 }
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
@@ -41,14 +42,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
                     onPress={() => navigation.navigate('Settings')}
                 />
             }>
-            <BlockingNotices onRequestPermission={requestPermission} />
+            <BlockingNotices onGrant={() => requestPermission('overlay')} />
             <DataNotices />
             <BlockingCard onGrant={() => requestPermission('overlay')} />
-            <NotificationNotice onRequestPermission={requestPermission} />
+            <NotificationNotice onAllow={() => requestPermission('notifications')} />
             {hasAreas ? <AreaOverview /> : <NoAreasCard />}
             <NavigationRows hasAreas={hasAreas} />
             {guidanceDialog}
-            <ReturnShield />
+            <RefocusTapGuard />
         </Page>
     );
 }

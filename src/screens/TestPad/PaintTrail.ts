@@ -1,4 +1,4 @@
-import type { Point } from '../../domain/geometry';
+import { getDistance, type Point } from '../../domain/geometry';
 
 /** Each cell is painted once, which bounds the paths however long the ghost touches go on. */
 const CELL_SIZE_DP = 8;
@@ -19,7 +19,7 @@ export class PaintTrail {
             return;
         }
         this.paintedCells.add(cell);
-        const origin = Math.hypot(end.x - start.x, end.y - start.y) > MAX_SEGMENT_LENGTH_DP ? end : start;
+        const origin = getDistance(start, end) > MAX_SEGMENT_LENGTH_DP ? end : start;
         const segment = `M${Math.round(origin.x)} ${Math.round(origin.y)}L${Math.round(end.x)} ${Math.round(end.y)}h.1`;
         const lastPath = this.paths.at(-1);
         this.paths =

@@ -2,12 +2,12 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createAreaMarks, describeAreaMap } from '../../components/ScreenMap/areaMarks';
 import { ScreenMap } from '../../components/ScreenMap/ScreenMap';
+import { useFittedMapHeight } from '../../components/ScreenMap/useFittedMapHeight';
 import type { ScreenProps } from '../../constants/routes';
 import { getEnabledAreas } from '../../domain/blockArea';
 import { getDisplaySize, getUsableRect } from '../../domain/displayGeometry';
-import { containsPoint, type Point } from '../../domain/geometry';
+import { containsPoint, convertToFractions, type Point } from '../../domain/geometry';
 import { useAreas, useDisplayGeometry } from '../../hooks/useStoreState';
-import { useFittedMapHeight } from '../../components/ScreenMap/useFittedMapHeight';
 import { usePalette } from '../../theme/ThemeProvider';
 import { PaintLayer } from './PaintLayer';
 import { TestPadPanel } from './TestPadPanel';
@@ -25,8 +25,7 @@ export function TestPadScreen({ navigation }: ScreenProps<'TestPad'>): ReactNode
 
     function checkSwipe(point: Point): void {
         const scale = mapHeight / getDisplaySize(geometry).height;
-        const { x, y, width, height } = getUsableRect(geometry);
-        const fractions = { x: (point.x / scale - x) / width, y: (point.y / scale - y) / height };
+        const fractions = convertToFractions({ x: point.x / scale, y: point.y / scale }, getUsableRect(geometry));
         if (getEnabledAreas(areas).some(area => containsPoint(area, fractions))) {
             setHasSwipeCrossedArea(true);
         }

@@ -8,7 +8,7 @@ const ISOMETRIC_TRANSFORM = 'matrix(0.87 -0.4 0.87 0.55 0 0)';
 const PHONE_BODY = { x: -44, y: -70, width: 88, height: 140, rx: 13 };
 
 /** A phone that lies flat while a ghost touch ripples on it. */
-export function RestingPhone(): ReactNode {
+export function PhoneIllustration(): ReactNode {
     const palette = usePalette();
     return (
         <View aria-hidden style={styles.frame}>

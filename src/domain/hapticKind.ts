@@ -1,0 +1,1 @@
+export type HapticKind = 'toggle' | 'snap' | 'refusal';

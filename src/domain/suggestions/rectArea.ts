@@ -1,5 +1,0 @@
-import type { Size } from '../geometry';
-
-export function getRectArea({ width, height }: Size): number {
-    return width * height;
-}
