@@ -1,10 +1,21 @@
 import type { BlockArea } from '../src/domain/blockArea';
 import type { DetectionRun } from '../src/domain/detection/detectionRun';
 import type { TouchSample } from '../src/domain/detection/touchSample';
-import type { Point } from '../src/domain/geometry';
+import { getUsableRect } from '../src/domain/displayGeometry';
+import {
+    convertToFractions,
+    normalizeRect,
+    type Point,
+    type Rect,
+    scaleRect,
+    translateRect,
+} from '../src/domain/geometry';
 import { createDisplayGeometry } from './fake/deviceState';
 
 const TIMESTAMP = '2025-03-01T10:00:00.000Z';
+
+/** The usable region of the default display, in dp from the display's top left corner. */
+export const DEFAULT_REGION = getUsableRect(createDisplayGeometry());
 
 export function buildArea(overrides: Partial<BlockArea> = {}): BlockArea {
     return {
@@ -20,6 +31,21 @@ export function buildArea(overrides: Partial<BlockArea> = {}): BlockArea {
         updatedAt: TIMESTAMP,
         ...overrides,
     };
+}
+
+/** `rect` is in dp from the default display's top left corner. */
+export function buildAreaAt(rect: Rect, overrides: Partial<BlockArea> = {}): BlockArea {
+    return buildArea({
+        ...normalizeRect(rect, DEFAULT_REGION),
+        ...convertToFractions(rect, DEFAULT_REGION),
+        ...overrides,
+    });
+}
+
+/** Converts `fractions` of `region` to whole dp from the display's top left corner. */
+export function convertToDisplayRect(fractions: Rect, region = DEFAULT_REGION): Rect {
+    const { x, y, width, height } = translateRect(scaleRect(fractions, region), region);
+    return { x: Math.round(x), y: Math.round(y), width: Math.round(width), height: Math.round(height) };
 }
 
 /** Returns up to 15 small, separate areas in rows of 5 across the top half, named "Area 1" onward. */

@@ -5,8 +5,7 @@ const DOUBLE_TAP_INTERVAL_MS = 100;
 test('a tap that follows the one that opened a dialog does not confirm it', async ({ page, preview }) => {
     await preview.openApp({ areas: [buildArea()] });
     await preview.tapButton('Open settings');
-    await page.clock.install();
-    await page.clock.pauseAt(Date.now() + 60_000);
+    await preview.pauseClock();
     await preview.tapButton('Delete all data');
     await page.clock.runFor(DOUBLE_TAP_INTERVAL_MS);
 
@@ -22,8 +21,7 @@ test('a tap that follows Save does not press a control on Home', async ({ page, 
     await preview.openApp({ areas: [buildArea()] });
     const { x, y } = await preview.getButtonCenter('Open settings');
     await preview.tapButton('Edit areas');
-    await page.clock.install();
-    await page.clock.pauseAt(Date.now() + 60_000);
+    await preview.pauseClock();
     await preview.tapButton('Save');
     await page.clock.runFor(DOUBLE_TAP_INTERVAL_MS);
 

@@ -1,22 +1,10 @@
-import type { Rect } from '../src/domain/geometry';
-import { buildArea, expect, test } from './support';
+import { buildAreaAt, convertToDisplayRect, DEFAULT_REGION, expect, test } from './support';
 import type { Preview } from './support/Preview';
 
-const REGION = { y: 40, width: 390, height: 756 };
 const BOX = { x: 100, y: 400, width: 100, height: 100 };
 const STRIP = { x: 350, y: 40, width: 40, height: 756 };
+const BOX_AREA = buildAreaAt(BOX, { id: 'box', name: 'Box' });
 const GHOST_TAP_INTERVAL_MS = 200;
-
-function buildAreaAt({ x, y, width, height }: Rect, name = 'Box') {
-    return buildArea({
-        id: name,
-        name,
-        x: x / REGION.width,
-        y: (y - REGION.y) / REGION.height,
-        width: width / REGION.width,
-        height: height / REGION.height,
-    });
-}
 
 function getButton(preview: Preview, name: string) {
     return preview.app.getByRole('button', { name, exact: true });
@@ -31,12 +19,7 @@ async function openEditor(preview: Preview, areas = []) {
 /** Waits until the editor has closed, then returns the stored areas in whole dp. */
 async function readSavedRects(preview: Preview) {
     await getButton(preview, 'Edit areas').waitFor();
-    return (await preview.readStoredValue('areas')).map(({ x, y, width, height }) => ({
-        x: Math.round(x * REGION.width),
-        y: Math.round(REGION.y + y * REGION.height),
-        width: Math.round(width * REGION.width),
-        height: Math.round(height * REGION.height),
-    }));
+    return (await preview.readStoredValue('areas')).map(area => convertToDisplayRect(area));
 }
 
 test('a drawn area blocks taps in another app', async ({ page, preview }) => {
@@ -52,14 +35,14 @@ test('a drawn area blocks taps in another app', async ({ page, preview }) => {
 });
 
 test('an area dragged toward the top edge stops at the status bar', async ({ preview }) => {
-    await openEditor(preview, [buildAreaAt(BOX)]);
+    await openEditor(preview, [BOX_AREA]);
     await preview.dragMouse({ x: 150, y: 450 }, { x: 150, y: 4 });
     await getButton(preview, 'Save').click();
-    expect(await readSavedRects(preview)).toEqual([{ ...BOX, y: REGION.y }]);
+    expect(await readSavedRects(preview)).toEqual([{ ...BOX, y: DEFAULT_REGION.y }]);
 });
 
 test('a resized and moved area persists after a restart', async ({ preview }) => {
-    await openEditor(preview, [buildAreaAt(BOX)]);
+    await openEditor(preview, [BOX_AREA]);
     await preview.dragMouse({ x: 200, y: 500 }, { x: 240, y: 520 });
     await preview.dragMouse({ x: 170, y: 460 }, { x: 100, y: 660 });
     await getButton(preview, 'Save').click();
@@ -75,11 +58,10 @@ test('a drag lands on its target under 5 ghost taps a second and a stuck pointer
     preview,
     touchscreen,
 }) => {
-    const strip = buildAreaAt(STRIP, 'Strip');
-    await openEditor(preview, [buildAreaAt(BOX), strip]);
+    const strip = buildAreaAt(STRIP, { id: 'strip', name: 'Strip' });
+    await openEditor(preview, [BOX_AREA, strip]);
+    await preview.pauseClock();
     await touchscreen.pressPointer(1, { x: 375, y: 700 });
-
-    const startedAtMs = Date.now();
     for (let tapIndex = 0; tapIndex < 15; tapIndex++) {
         await touchscreen.pressPointer(2, { x: 380, y: 100 + tapIndex * 37 });
         if (tapIndex === 4) {
@@ -89,8 +71,9 @@ test('a drag lands on its target under 5 ghost taps a second and a stuck pointer
             await touchscreen.movePointer(3, { x: 150 + (tapIndex - 4) * 5, y: 450 + (tapIndex - 4) * 15 });
         }
         await touchscreen.releasePointer(2);
-        await page.waitForTimeout(Math.max(startedAtMs + (tapIndex + 1) * GHOST_TAP_INTERVAL_MS - Date.now(), 0));
+        await page.clock.runFor(GHOST_TAP_INTERVAL_MS);
     }
+    await page.clock.resume();
     await touchscreen.releasePointer(3);
     await expect(getButton(preview, 'Undo')).toBeEnabled();
     await touchscreen.tapPointer(3, await preview.getButtonCenter('Save'));
@@ -100,7 +83,7 @@ test('a drag lands on its target under 5 ghost taps a second and a stuck pointer
 });
 
 test('a tap where the hidden toolbar was does nothing during a drag', async ({ preview, touchscreen }) => {
-    await openEditor(preview, [buildAreaAt(BOX)]);
+    await openEditor(preview, [BOX_AREA]);
     const deleteCenter = await preview.getButtonCenter('Delete');
     await touchscreen.pressPointer(1, { x: 150, y: 450 });
     await touchscreen.movePointer(1, { x: 150, y: 550 });
@@ -112,7 +95,7 @@ test('a tap where the hidden toolbar was does nothing during a drag', async ({ p
 });
 
 test('a step button repeats while held beside a stuck pointer', async ({ preview, touchscreen }) => {
-    await openEditor(preview, [buildAreaAt(BOX)]);
+    await openEditor(preview, [BOX_AREA]);
     await touchscreen.pressPointer(1, { x: 375, y: 700 });
     await touchscreen.tapPointer(2, await preview.getButtonCenter('Adjust'));
     await touchscreen.pressPointer(2, await preview.getButtonCenter('Decrease width'));
@@ -142,7 +125,7 @@ for (const edge of ['top', 'bottom']) {
 }
 
 test('toolbar buttons work from the keyboard', async ({ preview }) => {
-    await openEditor(preview, [buildAreaAt(BOX)]);
+    await openEditor(preview, [BOX_AREA]);
     await getButton(preview, 'Disable').press('Enter');
     await expect(getButton(preview, 'Enable')).toBeVisible();
 });

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { dragPointer, openEditor, pressButton } from '../editor/editorDriver';
+import { dragPointer, openEditor } from '../support/editorDriver';
+import { pressButton, pressControl } from '../support/interactions';
 
 test('a drawn and saved area absorbs touches in another app once blocking is Active', async () => {
     const { fake, sendToBackground } = await openEditor();
     await dragPointer({ x: 100, y: 400 }, { x: 220, y: 520 });
     await pressButton('Save');
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Active' })));
+    await pressControl('radio', 'Active');
     await sendToBackground();
 
     expect(fake.touchDisplay({ x: 101, y: 401 })).toBe('absorbed');

@@ -1,11 +1,6 @@
-import {
-    buildAreaAt,
-    convertToDisplayRect,
-    dragPointer,
-    getAreaLabels,
-    openEditor,
-    pressButton,
-} from '../editor/editorDriver';
+import { dragPointer, getAreaLabels, openEditor } from '../support/editorDriver';
+import { buildAreaAt, convertToDisplayRect } from '../support';
+import { pressButton } from '../support/interactions';
 
 test('a resized and moved area keeps its size and position after a restart', async () => {
     const { fake, restartApp } = await openEditor({

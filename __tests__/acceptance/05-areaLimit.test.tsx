@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { dragPointer, getAreaLabels, openEditor } from '../editor/editorDriver';
+import { dragPointer, getAreaLabels, openEditor } from '../support/editorDriver';
 import { buildAreas } from '../support';
 
 test('an eleventh area is refused with a shown and announced message', async () => {

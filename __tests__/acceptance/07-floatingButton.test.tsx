@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildArea, renderApp } from '../support';
+import { buildArea, pressBack, renderApp } from '../support';
 import { pressButton, pressControl } from '../support/interactions';
 
 test('a tap on the floating button pauses blocking and changes its icon', async () => {
-    const { fake, pressBack } = await renderApp({ areas: [buildArea()], state: 'active' });
+    const { fake } = await renderApp({ areas: [buildArea()], state: 'active' });
     await pressButton('Open settings');
     await pressControl('switch', /Floating button/);
     await pressBack();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { containsPoint } from '../../src/domain/geometry';
-import { emitTaps, startRun } from '../detection/detectionHelpers';
+import { emitTaps, startRun } from '../support/detectionDriver';
 import { advanceTime, readStoredValue } from '../support';
 import { pressButton } from '../support/interactions';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { startRun } from '../detection/detectionHelpers';
+import { startRun } from '../support/detectionDriver';
 import { advanceTime } from '../support';
 
 test('a run without input shows the "No ghost touches found" message', async () => {

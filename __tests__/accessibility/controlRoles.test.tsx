@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createCluster, seedRun } from '../detection/detectionHelpers';
+import { createCluster, seedRun } from '../support/detectionDriver';
 import { buildAreas, renderApp } from '../support';
 import { pressButton } from '../support/interactions';
 

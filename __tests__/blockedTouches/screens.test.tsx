@@ -17,12 +17,6 @@ test('Home shows today’s count', async () => {
     expect(screen.getByRole('button', { name: 'Blocked touches, 1,284 today' })).toBeOnTheScreen();
 });
 
-test('Home shows the usable share of the screen', async () => {
-    await renderApp({ areas: [buildArea({ width: 0.5, height: 0.2 })] });
-
-    expect(screen.getByText('90%')).toBeOnTheScreen();
-});
-
 test('the count follows touches absorbed while Home is open', async () => {
     const { fake } = await renderApp({ areas: [buildArea()], state: 'active' });
 

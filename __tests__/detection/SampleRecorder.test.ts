@@ -43,6 +43,9 @@ describe.each([
     test('never exceed the cap, and use most of it', () => {
         expect(load.peakSampleCount).toBeLessThanOrEqual(MAX_SAMPLE_COUNT);
         expect(load.samples.length).toBeGreaterThan(0.8 * MAX_SAMPLE_COUNT);
+    });
+
+    test('keep at most 300 recent touches', () => {
         expect(load.recorder.getRecentTouches().length).toBeLessThanOrEqual(300);
     });
 

@@ -3,8 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getUsableRect } from '../../src/domain/displayGeometry';
 import { containsPoint } from '../../src/domain/geometry';
 import { buildArea, buildAreas, createDisplayGeometry, pressBack, readStoredValue } from '../support';
+import { createCluster, openNewestRun, openResult, seedRun } from '../support/detectionDriver';
+import { rejectWrites } from '../support/faultInjection';
 import { pressButton, pressControl } from '../support/interactions';
-import { createCluster, openNewestRun, openResult, rejectWrites, seedRun } from './detectionHelpers';
 
 const LEFT_POINTS = createCluster({ x: 0.16, y: 0.81 }, 12);
 const RIGHT_POINTS = createCluster({ x: 0.81, y: 0.81 }, 8);

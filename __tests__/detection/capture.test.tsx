@@ -1,6 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, buildArea, pressBack } from '../support';
-import { createCluster, emitTaps, endRun, openSetup, pressStart, readNewestRun, startRun } from './detectionHelpers';
+import {
+    createCluster,
+    emitTaps,
+    endRun,
+    openSetup,
+    pressStart,
+    readNewestRun,
+    startRun,
+} from '../support/detectionDriver';
 
 const mockRecordCommit = jest.fn();
 

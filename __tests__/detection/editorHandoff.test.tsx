@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { ScreenMap } from '../../src/components/ScreenMap/ScreenMap';
-import { getAreaLabels } from '../editor/editorDriver';
+import { getAreaLabels } from '../support/editorDriver';
 import { buildAreas } from '../support';
 import { pressButton } from '../support/interactions';
-import { createCluster, openResult, seedRun } from './detectionHelpers';
+import { createCluster, openResult, seedRun } from '../support/detectionDriver';
 
 async function acceptSuggestion() {
     await openResult({ ...seedRun(createCluster({ x: 0.2, y: 0.8 }, 10)), areas: buildAreas(2) });

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { advanceTime, buildRun, buildSamples, readStoredValue, renderApp } from '../support';
-import { pressButton } from '../support/interactions';
 import {
     createCluster,
     emitTaps,
@@ -10,10 +9,11 @@ import {
     openResult,
     openSetup,
     readNewestRun,
-    rejectWrites,
     seedRun,
     startRun,
-} from './detectionHelpers';
+} from '../support/detectionDriver';
+import { rejectWrites } from '../support/faultInjection';
+import { pressButton } from '../support/interactions';
 
 const POINTS = createCluster({ x: 0.2, y: 0.8 });
 const SEED = seedRun(POINTS);
@@ -66,10 +66,14 @@ describe('launch', () => {
         expect(getItem).not.toHaveBeenCalledWith('samples:run-1');
     });
 
-    test('deletes orphan keys and keeps the unreadable copies of a live run', async () => {
+    test('deletes orphan keys', async () => {
         const orphans = { 'samples:old': [], 'samples:old:unreadable': '{', 'suggestions:old': [] };
-        await renderApp({ ...SEED, storage: { ...SEED.storage, ...orphans, 'samples:run-1:unreadable': '{' } });
+        await renderApp({ ...SEED, storage: { ...SEED.storage, ...orphans } });
+        expect(await listRunKeys()).toEqual(['samples:run-1']);
+    });
 
+    test('keeps the unreadable copies of a stored run', async () => {
+        await renderApp({ ...SEED, storage: { ...SEED.storage, 'samples:run-1:unreadable': '{' } });
         expect(await listRunKeys()).toEqual(['samples:run-1', 'samples:run-1:unreadable']);
     });
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { advanceTime, buildArea, createDisplayGeometry } from '../support';
 import { pressButton } from '../support/interactions';
-import { createCluster, openResult, openSetup, pressStart, seedRun, startRun } from './detectionHelpers';
+import { createCluster, openResult, openSetup, pressStart, seedRun, startRun } from '../support/detectionDriver';
 
 test.each([
     ['1 min', 60],

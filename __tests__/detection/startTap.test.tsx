@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { emitTaps, endRun, openSetup, pressStart, readNewestRun } from './detectionHelpers';
+import { emitTaps, endRun, openSetup, pressStart, readNewestRun } from '../support/detectionDriver';
 
 /** The center of the usable region, in dp of the display. */
 const START_TAP = { pageX: 195, pageY: 418 };

@@ -1,14 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { advanceTime } from '../support';
-import { readNewestRun, startRun } from './detectionHelpers';
+import { readNewestRun, startRun } from '../support/detectionDriver';
 
 const CALLBACK_NAMES = { down: 'onTouchesDown', move: 'onTouchesMove', up: 'onTouchesUp' };
 
 let fake;
 
 /** Delivers one pointer event as the activity does: as a sample first, and then to the gesture. */
-async function sendPointer(action, pointerId, offsetDp = 0) {
+async function emitPointerEvent(action, pointerId, offsetDp = 0) {
     const point = { x: 30 + pointerId * 40 + offsetDp, y: 418 };
     await act(async () => {
         fake.emitSample({ action, pointerId, x: point.x / 390, y: 0.5 });
@@ -19,7 +19,7 @@ async function sendPointer(action, pointerId, offsetDp = 0) {
 
 async function pressPointers(...pointerIds) {
     for (const pointerId of pointerIds) {
-        await sendPointer('down', pointerId);
+        await emitPointerEvent('down', pointerId);
     }
 }
 
@@ -42,7 +42,7 @@ describe('one second into a run', () => {
 
     test('the two fingers are neither counted nor stored', async () => {
         await pressPointers(0, 1);
-        await sendPointer('move', 0, 5);
+        await emitPointerEvent('move', 0, 5);
         await advanceTime(3000);
 
         expect(await readNewestRun()).toMatchObject({ run: { touchCount: 0 }, samples: [] });
@@ -53,7 +53,7 @@ describe('one second into a run', () => {
         await advanceTime(1000);
         expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 
-        await sendPointer('up', 1);
+        await emitPointerEvent('up', 1);
         await advanceTime(5000);
         expect(screen.queryByRole('progressbar')).toBeNull();
         expect(fake.capture).not.toBeNull();
@@ -63,9 +63,9 @@ describe('one second into a run', () => {
         await pressPointers(0, 1);
         for (let tapIndex = 0; tapIndex < 15; tapIndex++) {
             await advanceTime(50);
-            await sendPointer('down', 2);
+            await emitPointerEvent('down', 2);
             await advanceTime(100);
-            await sendPointer('up', 2);
+            await emitPointerEvent('up', 2);
             await advanceTime(50);
         }
 
@@ -101,7 +101,7 @@ describe('one second into a run', () => {
         await pressPointers(0, 1, 2, 3, 4);
         await advanceTime(4000);
         for (const pointerId of [0, 1, 2]) {
-            await sendPointer('up', pointerId);
+            await emitPointerEvent('up', pointerId);
         }
         await advanceTime(4000);
 
@@ -119,7 +119,7 @@ describe('one second into a run', () => {
 
     test('a pair with a drifting pointer does not stop the run', async () => {
         await pressPointers(0, 1);
-        await sendPointer('move', 1, 30);
+        await emitPointerEvent('move', 1, 30);
         await advanceTime(5000);
 
         expect(fake.capture).not.toBeNull();

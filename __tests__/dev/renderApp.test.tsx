@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, BackHandler } from 'react-native';
-import { buildArea, readStoredValue, renderApp } from '../support';
+import { buildArea, pressBack, readStoredValue, renderApp } from '../support';
 
 const mockOnUnmount = jest.fn();
 
@@ -47,7 +47,7 @@ test('leaving and returning reaches AppState listeners', async () => {
 });
 
 test('system Back reaches BackHandler listeners', async () => {
-    const { pressBack } = await renderApp();
+    await renderApp();
     const listener = jest.fn(() => true);
     BackHandler.addEventListener('hardwareBackPress', listener);
 

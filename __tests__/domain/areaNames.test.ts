@@ -1,4 +1,6 @@
+import * as v from 'valibot';
 import { getDefaultAreaName, getPositionName } from '../../src/domain/areaNames';
+import { AreaNameSchema } from '../../src/domain/blockArea';
 
 const RIGHT_STRIP = { x: 0.9, y: 0.1, width: 0.1, height: 0.8 };
 
@@ -17,4 +19,12 @@ test.each([
 
 test('a default name that exists gets the first free number', () => {
     expect(getDefaultAreaName(RIGHT_STRIP, [{ name: 'Right edge' }, { name: 'Right edge 2' }])).toBe('Right edge 3');
+});
+
+test.each([
+    { description: '30 emoji', name: '👻'.repeat(30), isValid: true },
+    { description: '31 letters', name: 'a'.repeat(31), isValid: false },
+    { description: 'only spaces', name: ' '.repeat(3), isValid: false },
+])('AreaNameSchema on $description gives $isValid', ({ name, isValid }) => {
+    expect(v.is(AreaNameSchema, name)).toBe(isValid);
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, readStoredValue } from '../support';
-import { buildAreaAt, dragPointer, getAreaLabels, openEditor, pressButton, saveAndReadRects } from './editorDriver';
+import { advanceTime, buildAreaAt, readStoredValue } from '../support';
+import { dragPointer, getAreaLabels, openEditor, saveAndReadRects } from '../support/editorDriver';
+import { pressButton } from '../support/interactions';
 
 const BOX = { x: 100, y: 400, width: 100, height: 100 };
 const box = buildAreaAt(BOX, { id: 'box', name: 'Box' });

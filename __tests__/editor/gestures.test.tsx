@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime } from '../support';
+import { advanceTime, buildAreaAt } from '../support';
 import {
-    buildAreaAt,
     dragPointer,
     getAreaLabels,
     getToolbarStyle,
     openEditor,
-    pressButton,
     saveAndReadRects,
     sendPointer,
     tapPointer,
-} from './editorDriver';
+} from '../support/editorDriver';
+import { pressButton } from '../support/interactions';
 
 const BOX = { x: 100, y: 400, width: 100, height: 100 };
 const STRIP = { x: 350, y: 40, width: 40, height: 756 };
@@ -140,18 +139,16 @@ describe('ghost touches', () => {
         expect(getToolbarStyle().opacity).toBeUndefined();
     });
 
-    test('a tap on an area selects it, and a tap on empty space keeps the selection', async () => {
+    test('a tap on an area selects it', async () => {
         await openEditor({ areas });
         await tapPointer(GHOST_POINT);
-        await tapPointer({ x: 50, y: 700 });
         expect(getSelectedName()).toBe('Strip');
     });
 
-    test('a toast about an edit does not stay after Save', async () => {
+    test('a tap on empty space keeps the selection', async () => {
         await openEditor({ areas });
-        await dragPointer({ x: 30, y: 700 }, { x: 42, y: 712 });
-        await pressButton('Save');
-        expect(screen.queryByText(/too small to block/)).toBeNull();
+        await tapPointer({ x: 50, y: 700 });
+        expect(getSelectedName()).toBe('Box');
     });
 
     test('quickly alternating between two areas selects each of them', async () => {

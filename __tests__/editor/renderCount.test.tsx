@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildAreas } from '../support';
-import { openEditor, sendPointer } from './editorDriver';
+import { openEditor, sendPointer } from '../support/editorDriver';
 
 const FIRST_AREA_CENTER = { x: 43, y: 146 };
 const EMPTY_POINT = { x: 100, y: 600 };

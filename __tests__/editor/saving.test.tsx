@@ -1,17 +1,17 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { ERROR_MESSAGES } from '../../src/constants/errorMessages';
-import { createDisplayGeometry, pressBack, readStoredValue } from '../support';
+import { getUsableRect } from '../../src/domain/displayGeometry';
 import {
     buildAreaAt,
     convertToDisplayRect,
-    dragPointer,
-    getAreaLabels,
-    isEditorOpen,
-    openEditor,
-    pressButton,
-    REGION,
-} from './editorDriver';
+    createDisplayGeometry,
+    pressBack,
+    readStoredValue,
+    renderApp,
+} from '../support';
+import { dragPointer, getAreaLabels, isEditorOpen, openEditor } from '../support/editorDriver';
+import { rejectNextWrite } from '../support/faultInjection';
+import { pressButton } from '../support/interactions';
 
 const box = buildAreaAt({ x: 100, y: 400, width: 100, height: 100 }, { id: 'box', name: 'Box' });
 const drawArea = () => dragPointer({ x: 50, y: 600 }, { x: 150, y: 700 });
@@ -36,6 +36,14 @@ describe('Save', () => {
         ]);
     });
 
+    test('hides a toast about an edit', async () => {
+        await openEditor({ areas: [box] });
+        await dragPointer({ x: 30, y: 700 }, { x: 42, y: 712 });
+        expect(screen.getByText(/too small to block/)).toBeOnTheScreen();
+        await pressButton('Save');
+        expect(screen.queryByText(/too small to block/)).toBeNull();
+    });
+
     test('writes once when it is pressed twice', async () => {
         const { fake } = await openEditor();
         await drawArea();
@@ -58,7 +66,7 @@ describe('Save', () => {
 
     test.each([
         ['the bridge rejects', fake => fake.rejectNextCall('applyAreas', 'WRITE_FAILED')],
-        ['storage fails', () => jest.spyOn(AsyncStorage, 'setMany').mockRejectedValueOnce(new Error('Disk full'))],
+        ['storage fails', rejectNextWrite],
     ])('keeps the draft open and both stores unchanged when %s', async (_name, injectFailure) => {
         const { fake } = await openEditor({ areas: [box] });
         await drawArea();
@@ -80,9 +88,14 @@ describe('Save', () => {
         await pressButton('Save');
 
         const [area] = await readStoredValue('areas');
-        const region = { ...REGION, height: 844 - REGION.y - displayGeometry.insets.bottom / displayGeometry.density };
+
         expect(await readStoredValue('displayGeometry')).toEqual(displayGeometry);
-        expect(convertToDisplayRect(area, region)).toEqual({ x: 50, y: 600, width: 100, height: 100 });
+        expect(convertToDisplayRect(area, getUsableRect(displayGeometry))).toEqual({
+            x: 50,
+            y: 600,
+            width: 100,
+            height: 100,
+        });
     });
 });
 
@@ -138,4 +151,15 @@ describe('suspension', () => {
         await bringToForeground();
         expect(fake.getWindows()).toHaveLength(0);
     });
+});
+
+test('areas can be drawn and saved without the permission', async () => {
+    await renderApp({ isFreshInstall: true });
+    await pressButton('Look around first');
+    await pressButton('Draw area');
+    await dragPointer({ x: 100, y: 400 }, { x: 200, y: 500 });
+
+    await pressButton('Save');
+
+    expect(await readStoredValue('areas')).toMatchObject([{ source: 'manual', enabled: true }]);
 });

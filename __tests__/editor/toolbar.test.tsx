@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, buildRun, buildSamples } from '../support';
-import { buildAreaAt, dragPointer, getToolbarStyle, openEditor, pressButton } from './editorDriver';
+import { advanceTime, buildAreaAt, buildRun, buildSamples } from '../support';
+import { dragPointer, getToolbarStyle, openEditor } from '../support/editorDriver';
+import { pressButton } from '../support/interactions';
 
 /** `pressButton` with the touch-down that precedes a real press. */
 async function touchButton(name: string) {

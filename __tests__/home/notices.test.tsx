@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { buildArea, createDisplayGeometry, renderApp } from '../support';
+import { act, screen } from '@testing-library/react-native';
+import { buildArea, buildAreas, createDisplayGeometry, renderApp } from '../support';
 import { pressButton } from '../support/interactions';
 
 test.each([
@@ -36,4 +36,15 @@ test('a panel with another aspect ratio says that nothing is blocked on it', asy
     });
 
     expect(screen.getByText('Your areas are on the other screen')).toBeOnTheScreen();
+});
+
+test('a second crash is explained on Home while the app is open', async () => {
+    const { fake } = await renderApp({ areas: buildAreas(1), state: 'active' });
+
+    await act(async () => {
+        fake.crashService();
+        fake.crashService();
+    });
+
+    expect(screen.getByText('Blocking stopped')).toBeOnTheScreen();
 });

@@ -65,3 +65,19 @@ test('a phone without the permission page shows where to look', async () => {
 
     expect(screen.getByText(/Look for Stillglass under Apps/)).toBeOnTheScreen();
 });
+
+test.each([/invisible layer/, /bars can’t be blocked/, /Banking and other sensitive apps/, /isn’t a repair/])(
+    'Onboarding explains %s',
+    async expectedText => {
+        await renderApp({ isFreshInstall: true });
+
+        expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+);
+
+test('Onboarding shows the status of each permission', async () => {
+    await renderApp({ isFreshInstall: true, permissions: { notifications: true } });
+
+    expect(screen.getAllByText('Allowed')).toHaveLength(1);
+    expect(screen.getByRole('button', { name: 'Grant' })).toBeOnTheScreen();
+});

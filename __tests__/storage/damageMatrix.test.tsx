@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import { createCluster, openResult, seedRun } from '../detection/detectionHelpers';
+import { createCluster, openResult, seedRun } from '../support/detectionDriver';
 import { buildAreas, buildRun, buildSamples, createDisplayGeometry, readStoredValue, renderApp } from '../support';
 
 const AREAS = buildAreas(2);

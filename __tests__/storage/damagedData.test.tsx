@@ -60,7 +60,7 @@ test('the notice does not return after the repair', async () => {
     expect(screen.queryByText('Your areas were restored')).toBeNull();
 });
 
-test('an invalid setting falls back alone', async () => {
+test('only the invalid setting falls back to its default', async () => {
     await renderApp({ settings: { appearance: 'outline', tintOpacity: 9 } });
 
     expect(screen.getByText('Some settings were reset')).toBeOnTheScreen();
@@ -70,7 +70,7 @@ test('an invalid setting falls back alone', async () => {
     });
 });
 
-test('a truncated run index leaves the areas alone', async () => {
+test('a truncated run index does not affect the areas', async () => {
     await renderApp({ areas: AREAS, storage: { runs: '[{"id":' } });
 
     expect(screen.getByText('Some earlier runs couldn’t be read')).toBeOnTheScreen();

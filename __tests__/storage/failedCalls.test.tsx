@@ -2,13 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as formatting from '../../src/domain/formatting';
 import { advanceTime, buildAreas, readStoredValue, renderApp } from '../support';
+import { rejectNextWrite } from '../support/faultInjection';
 import { pressButton, pressControl } from '../support/interactions';
 
 const AREAS = buildAreas(2);
-
-function failNextWrite() {
-    jest.spyOn(AsyncStorage, 'setMany').mockRejectedValueOnce(new Error('SQLITE_FULL'));
-}
 
 async function expectAreasInBothStores(fake, expectedAreas) {
     expect(await readStoredValue('areas')).toMatchObject(expectedAreas);
@@ -17,7 +14,7 @@ async function expectAreasInBothStores(fake, expectedAreas) {
 
 describe('a save', () => {
     test.each([
-        ['AsyncStorage fails', failNextWrite],
+        ['AsyncStorage fails', rejectNextWrite],
         ['the bridge rejects', fake => fake.rejectNextCall('applyAreas', 'WRITE_FAILED')],
     ])('leaves both stores as they were when %s', async (_name, injectFault) => {
         const { fake } = await renderApp({ areas: AREAS });
@@ -31,7 +28,7 @@ describe('a save', () => {
 
     test('succeeds after an earlier one failed', async () => {
         const { fake } = await renderApp({ areas: AREAS });
-        failNextWrite();
+        rejectNextWrite();
         await pressControl('switch', /Area 1/);
 
         await pressControl('switch', /Area 2/);

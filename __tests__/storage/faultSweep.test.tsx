@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { getDowns } from '../../src/domain/detection/touchSample';
 import { getServiceSettings } from '../../src/domain/settings';
 import { readStoredValue, renderApp } from '../support';
-import { injectFault } from './faultInjection';
+import { injectFault } from '../support/faultInjection';
 import { SAVED_AREAS, USER_FLOWS } from './userFlows';
 
 const SWEEP_TIMEOUT_MS = 180_000;
@@ -15,7 +15,7 @@ function isFailureReported() {
     return toasts.some(toast => FAILURE_TEXT.test(toast)) || screen.queryAllByText(FAILURE_TEXT).length > 0;
 }
 
-async function expectStoresToAgree(fake) {
+async function expectStoresToMatch(fake) {
     const { mirror, settings: nativeSettings } = fake.getSnapshot();
     const areas = await readStoredValue('areas');
     const settings = await readStoredValue('settings');
@@ -58,7 +58,7 @@ async function checkFlow({ name, seed, performSteps, hasSucceeded }, kind, fault
         if (name === '"Delete all data"' && isSuccess) {
             expect(fake.getSnapshot().mirror.areas).toEqual([]);
         } else {
-            await expectStoresToAgree(fake);
+            await expectStoresToMatch(fake);
             await expectRunsToMatchSamples();
         }
     } catch (error) {

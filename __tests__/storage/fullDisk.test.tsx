@@ -1,9 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
-import { rejectWrites } from '../detection/detectionHelpers';
 import { buildAreas, readStoredValue, renderApp } from '../support';
+import { injectFault, rejectWrites } from '../support/faultInjection';
 import { pressButton, pressControl } from '../support/interactions';
-import { injectFault } from './faultInjection';
 
 const AREAS = buildAreas(2);
 const DAMAGED_TEXT = '[{"id":';

@@ -4,7 +4,7 @@ import { RunStore } from '../../src/context/RunStore';
 import { WriteQueue } from '../../src/context/WriteQueue';
 import { getUsableRect } from '../../src/domain/displayGeometry';
 import { scaleRect } from '../../src/domain/geometry';
-import { createCluster, seedRun } from '../detection/detectionHelpers';
+import { createCluster, seedRun } from '../support/detectionDriver';
 import { advanceTime, buildAreas, createDisplayGeometry, readStoredValue, renderApp } from '../support';
 import { pressButton, pressControl } from '../support/interactions';
 
@@ -35,7 +35,7 @@ test('a permission read before a revocation does not hide the banner', async () 
     expect(screen.getByText('Permission needed')).toBeOnTheScreen();
 });
 
-test('the permission banner leaves when blocking returns while the app is in front', async () => {
+test('the permission banner disappears when blocking returns while the app is in front', async () => {
     const { fake } = await renderApp({ areas: AREAS, state: 'active' });
     await act(async () => fake.revokePermission());
 

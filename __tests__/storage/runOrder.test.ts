@@ -1,7 +1,7 @@
 import { RunStore } from '../../src/context/RunStore';
 import { WriteQueue } from '../../src/context/WriteQueue';
-import { rejectWrites } from '../detection/detectionHelpers';
 import { buildRun, readStoredValue } from '../support';
+import { rejectWrites } from '../support/faultInjection';
 
 test('a run that Retry saves after a newer one is stored behind it', async () => {
     const writeQueue = new WriteQueue();

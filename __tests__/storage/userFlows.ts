@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { createCluster, emitTaps, seedRun } from '../detection/detectionHelpers';
-import { dragPointer } from '../editor/editorDriver';
 import { advanceTime, buildAreas, buildRun, readStoredValue } from '../support';
-import { pressControl } from '../support/interactions';
+import { createCluster, emitTaps, seedRun } from '../support/detectionDriver';
+import { dragPointer } from '../support/editorDriver';
+import { pressButton, pressControl } from '../support/interactions';
 
 export const SAVED_AREAS = buildAreas(2);
 
@@ -11,7 +11,7 @@ const POINTS = createCluster({ x: 0.2, y: 0.8 });
 const FULL_HISTORY = [1, 2, 3, 4, 5].map(number => buildRun({ id: `run-${number}` }));
 
 /** An earlier fault may have kept the control from appearing. */
-async function pressIfShown(role, name) {
+async function pressControlIfShown(role, name) {
     if (screen.queryByRole(role, { name }) !== null) {
         await pressControl(role, name);
     }
@@ -41,10 +41,10 @@ export const USER_FLOWS = [
     {
         name: 'drawing an area, saving it and choosing Active',
         async performSteps() {
-            await pressControl('button', 'Edit areas');
+            await pressButton('Edit areas');
             await dragPointer({ x: 50, y: 600 }, { x: 150, y: 700 });
-            await pressControl('button', 'Save');
-            await pressIfShown('radio', 'Active');
+            await pressButton('Save');
+            await pressControlIfShown('radio', 'Active');
         },
         hasSucceeded: fake => fake.getWindows().length === 3,
     },
@@ -61,7 +61,7 @@ export const USER_FLOWS = [
         name: 'changing two settings',
         seed: { state: 'active' },
         async performSteps() {
-            await pressControl('button', 'Open settings');
+            await pressButton('Open settings');
             await pressControl('radio', 'Outline');
             await pressControl('switch', /Floating button/);
         },
@@ -71,8 +71,8 @@ export const USER_FLOWS = [
         name: 'finishing a sixth run and accepting its suggestion',
         seed: { runs: FULL_HISTORY, storage: { 'samples:run-5': [] } },
         async performSteps(fake) {
-            await pressControl('button', /Find ghost touches/);
-            await pressControl('button', 'Start');
+            await pressButton(/Find ghost touches/);
+            await pressButton('Start');
             if (fake.capture !== null) {
                 await emitTaps(fake, POINTS);
                 await advanceTime(5000);
@@ -80,7 +80,7 @@ export const USER_FLOWS = [
                 fake.endCapture();
                 await advanceTime();
             }
-            await pressIfShown('button', 'Accept Bottom left');
+            await pressControlIfShown('button', 'Accept Bottom left');
         },
         hasSucceeded: async () =>
             (await countStoredAreas()) === 3 && (await readStoredValue('runs'))[0].touchCount === 20,
@@ -89,9 +89,9 @@ export const USER_FLOWS = [
         name: 'opening an earlier run and ignoring its suggestion',
         seed: seedRun(POINTS),
         async performSteps() {
-            await pressControl('button', /Find ghost touches/);
-            await pressControl('button', /^10 touches/);
-            await pressIfShown('button', /^Ignore/);
+            await pressButton(/Find ghost touches/);
+            await pressButton(/^10 touches/);
+            await pressControlIfShown('button', /^Ignore/);
         },
         hasSucceeded: async () => (await readStoredValue('suggestions:run-1'))?.[0].accepted === false,
     },
@@ -99,9 +99,9 @@ export const USER_FLOWS = [
         name: '"Delete all data"',
         seed: { state: 'active', ...seedRun(POINTS) },
         async performSteps() {
-            await pressControl('button', 'Open settings');
-            await pressControl('button', /Delete all data/);
-            await pressControl('button', 'Delete');
+            await pressButton('Open settings');
+            await pressButton(/Delete all data/);
+            await pressButton('Delete');
         },
         hasSucceeded: async () => (await AsyncStorage.getAllKeys()).length === 0,
     },

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import fixture from '../../fixtures/async-storage-v1.json';
 import { DARK_PALETTE } from '../../src/theme/palette';
-import { createCluster, emitTaps, endRun, pressStart, readNewestRun } from '../detection/detectionHelpers';
+import { createCluster, emitTaps, endRun, pressStart, readNewestRun } from '../support/detectionDriver';
 import { readStoredValue, renderApp } from '../support';
 import { pressButton } from '../support/interactions';
 

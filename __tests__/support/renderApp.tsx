@@ -6,7 +6,7 @@ import App from '../../App';
 import { getSafeAreaMetrics } from '../../dev/fake/deviceState';
 import { FakeOverlayControl } from '../../dev/fakeOverlayControl';
 import { createSeed, type SeedOptions } from '../../dev/seed';
-import { advanceTime, pressBack, setAppState } from './system';
+import { advanceTime, setAppState } from './system';
 
 export interface RenderAppOptions extends SeedOptions {
     /** Runs after seeding and before the first render, for example to reject a call made at launch. */
@@ -57,7 +57,6 @@ export async function renderApp({ beforeLaunch, ...seedOptions }: RenderAppOptio
 
     return {
         fake,
-        pressBack,
         /** Kills the process, runs `whileStopped` without JavaScript, and launches the app again. */
         async restartApp(whileStopped?: () => unknown) {
             await killApp(fake);

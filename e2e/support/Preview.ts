@@ -61,6 +61,13 @@ export class Preview {
         await this.app.getByRole('radio', { name }).tap();
     }
 
+    /** Freezes the page's time until `page.clock.resume`, so that the machine's speed cannot affect a timed gesture. */
+    async pauseClock() {
+        await this.page.clock.install();
+        // The page's clock runs until the pause takes effect, and `pauseAt` rejects a time in its past.
+        await this.page.clock.pauseAt(Date.now() + 60_000);
+    }
+
     async restartApp() {
         await this.page.reload();
         await this.waitForLaunch();
@@ -72,10 +79,6 @@ export class Preview {
 
     async openOtherApp() {
         await this.clickNavigationButton('Other app');
-    }
-
-    async returnToApp() {
-        await this.clickNavigationButton('Open Stillglass');
     }
 
     async toggleShade() {

@@ -1,8 +1,8 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 import { Preview } from './Preview';
 import { Touchscreen } from './Touchscreen';
 
-export { buildArea, buildAreas, buildRun, buildSamples } from '../../dev/builders';
+export { buildArea, buildAreaAt, buildAreas, buildRun, convertToDisplayRect, DEFAULT_REGION } from '../../dev/builders';
 export { expect };
 
 export const test = baseTest.extend<{ preview: Preview; touchscreen: Touchscreen }>({

@@ -56,7 +56,8 @@ test('the stop gesture', async ({ page, preview, saveScreenshot, touchscreen }) 
     await preview.openApp();
     await preview.tapButton('Find ghost touches');
     await recordFault(page, preview, 'Edge');
-    await page.waitForTimeout(1000);
+    // The stop gesture ignores the pointers of the first half second.
+    await preview.app.getByRole('timer').filter({ hasNotText: '5:00' }).waitFor();
     await Promise.all([0, 1].map(id => touchscreen.pressPointer(id, { x: 100 + id * 100, y: 480 })));
     await preview.app.getByText('Keep holding to stop').waitFor();
     await saveScreenshot('capture-stopping');

@@ -18,6 +18,7 @@ test('drawing and editing', async ({ page, preview, saveScreenshot }) => {
     await preview.tapButton('Add');
     await saveScreenshot('editor-add');
     await preview.tapButton('Right edge');
+    // The toolbar relocates 2.5 s after the last press, and stays in position when it is already clear.
     await page.waitForTimeout(3000);
     await saveScreenshot('editor-edge-strip');
     await preview.tapButton('Adjust');

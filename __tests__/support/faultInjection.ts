@@ -60,3 +60,17 @@ export function injectFault(fake, kind: FaultKind, faultIndex = 0) {
     }
     return fault;
 }
+
+/** Rejects every write of a key that matches `keyPattern`, until the returned function is called. */
+export function rejectWrites(keyPattern) {
+    const { setMany } = AsyncStorage;
+    AsyncStorage.setMany = entries =>
+        Object.keys(entries).some(key => keyPattern.test(key))
+            ? Promise.reject(new Error('SQLITE_FULL'))
+            : setMany(entries);
+    return () => (AsyncStorage.setMany = setMany);
+}
+
+export function rejectNextWrite() {
+    jest.spyOn(AsyncStorage, 'setMany').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+}

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFaultPoints } from '../../dev/sampleData';
 import { advanceTime, readStoredValue } from '../support';
 import { pressButton } from '../support/interactions';
-import { emitTaps, endRun, readNewestRun, startRun } from './detectionHelpers';
+import { emitTaps, endRun, readNewestRun, startRun } from '../support/detectionDriver';
 
 test('one tap a second at one position gives exactly one suggestion', async () => {
     const { fake } = await startRun();

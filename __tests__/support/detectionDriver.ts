@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, buildRun, buildSamples, readStoredValue, renderApp } from '../support';
-import { pressButton, pressControl } from '../support/interactions';
+import { advanceTime, buildRun, buildSamples, readStoredValue, renderApp } from './index';
+import { pressButton, pressControl } from './interactions';
 
 /** Returns `count` points within 5 dp of `center`. */
 export function createCluster(center, count = 10) {
@@ -63,14 +62,4 @@ export async function readNewestRun() {
         samples: await readStoredValue(`samples:${run.id}`),
         suggestions: await readStoredValue(`suggestions:${run.id}`),
     };
-}
-
-/** Rejects every write of a key that matches `keyPattern`, until the returned function is called. */
-export function rejectWrites(keyPattern) {
-    const { setMany } = AsyncStorage;
-    AsyncStorage.setMany = entries =>
-        Object.keys(entries).some(key => keyPattern.test(key))
-            ? Promise.reject(new Error('SQLITE_FULL'))
-            : setMany(entries);
-    return () => (AsyncStorage.setMany = setMany);
 }

@@ -1,34 +1,9 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { PointerSurface } from '../../src/components/PointerSurface';
-import { buildArea, readStoredValue, renderApp } from '../support';
-import type { RenderAppOptions } from '../support/renderApp';
-
-/** The default display's usable region, in dp. Every point and rectangle here is in dp from the display's corner. */
-export const REGION = { x: 0, y: 40, width: 390, height: 756 };
-
-export function buildAreaAt({ x, y, width, height }, overrides = {}) {
-    return buildArea({
-        x: x / REGION.width,
-        y: (y - REGION.y) / REGION.height,
-        width: width / REGION.width,
-        height: height / REGION.height,
-        ...overrides,
-    });
-}
-
-export function convertToDisplayRect({ x, y, width, height }, region = REGION) {
-    return {
-        x: Math.round(x * region.width),
-        y: Math.round(region.y + y * region.height),
-        width: Math.round(width * region.width),
-        height: Math.round(height * region.height),
-    };
-}
-
-export async function pressButton(name: string | RegExp) {
-    await act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
-}
+import { convertToDisplayRect, readStoredValue, renderApp } from './index';
+import { pressButton } from './interactions';
+import type { RenderAppOptions } from './renderApp';
 
 export async function openEditor(options: RenderAppOptions = {}) {
     const app = await renderApp(options);
@@ -40,6 +15,7 @@ export function isEditorOpen() {
     return screen.queryByTestId('editor-toolbar') !== null;
 }
 
+/** `point` is in dp from the display's top left corner. */
 export async function sendPointer(action: 'Down' | 'Move' | 'Up' | 'Cancel', id, point, testID = 'editor-map') {
     const surface = screen.UNSAFE_getAllByType(PointerSurface).find(({ props }) => props.testID === testID);
     await act(async () => surface.props[`onPointer${action}`]({ id, ...point }));
