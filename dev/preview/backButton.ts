@@ -13,7 +13,8 @@ Object.assign(BackHandler, {
         return { remove: () => backListeners.delete(listener) };
     },
 });
-// React Navigation registers each container in this global for development tools. Unlike its WeakMap, a Map is iterable.
+// React Navigation registers each container in this global for development tools.
+// Unlike its WeakMap, a Map is iterable.
 Object.assign(globalThis, { REACT_NAVIGATION_DEVTOOLS: navigationContainers });
 
 /**

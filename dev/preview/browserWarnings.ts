@@ -1,4 +1,6 @@
-/** react-native-web runs native-driver animations in JavaScript and warns about it, although the app's code is right. */
+/**
+ * react-native-web runs native-driver animations in JavaScript and warns about it, although the app's code is right.
+ */
 const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
 
 const logWarning = console.warn;

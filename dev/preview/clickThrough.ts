@@ -1,6 +1,6 @@
 /**
- * gesture-handler's buttons act on `pointerup`. After a touch, the browser then sends `mousedown` and `click` to whatever
- * lies at that point by then, such as the page behind a dialog that just closed. Android sends no such events.
+ * gesture-handler's buttons act on `pointerup`. After a touch, the browser then sends `mousedown` and `click` to
+ * whatever lies at that point by then, such as the page behind a dialog that just closed. Android sends no such events.
  */
 let pressedButton: Element | null = null;
 

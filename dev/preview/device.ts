@@ -63,7 +63,9 @@ export function updateDisplay(mode: NavigationMode = getNavigationMode(fake.getS
     emitAppState();
 }
 
-/** Moves the stored areas and runs to a window of another shape, which the app would take for a foldable's other screen. */
+/**
+ * Moves the stored areas and runs to a window of another shape, which the app would take for a foldable's other screen.
+ */
 function migrateToCurrentDisplay(): void {
     const { mirror, displayGeometry } = fake.getSnapshot();
     if (mirror !== null && !isSamePanel(mirror.displayGeometry, displayGeometry)) {

@@ -126,7 +126,8 @@ test('launch and recovery', async ({ page, preview, saveScreenshot }) => {
     await preview.tapButton('Try again');
     await saveScreenshot('launch-loading');
 
-    // This appVersion cannot be converted to a string, so Settings throws. React logs the error that the boundary catches.
+    // This appVersion cannot be converted to a string, so Settings throws.
+    // React logs the error that the boundary catches.
     await preview.openApp({ deviceInfo: { appVersion: { toString: null } } });
     await page.evaluate(() => (console.error = () => {}));
     await preview.tapButton('Open settings');

@@ -4,13 +4,13 @@ import type { DisplayGeometry } from '../domain/displayGeometry';
 import { selectPortraitGeometry } from '../domain/reprojection';
 import type { OverlayControl } from '../native/OverlayControl';
 import { readAreas, readDisplayGeometry } from '../storage/areaStorage';
-import type { LaunchNotice } from './NoticeStore';
+import type { DataNotice } from './NoticeStore';
 
 /** Reads the saved areas. A missing or damaged value is rebuilt from the native mirror, which `notice` reports. */
 export async function loadAreaLayout(
     overlayControl: OverlayControl,
     currentGeometry: DisplayGeometry,
-): Promise<{ layout: AreaLayout; notice: LaunchNotice | null }> {
+): Promise<{ layout: AreaLayout; notice: DataNotice | null }> {
     const storedGeometry = (await readDisplayGeometry())?.value ?? null;
     const storedAreas = await readAreas(storedGeometry);
     const areAreasIntact = storedAreas?.isDamaged === false;

@@ -6,7 +6,7 @@ import { readSettings, writeSettings } from '../storage/settingsStorage';
 import { BlockingStore, readBlockingSnapshot } from './BlockingStore';
 import { ConfigurationStore } from './ConfigurationStore';
 import { loadAreaLayout } from './loadAreaLayout';
-import { type LaunchNotice, NoticeStore } from './NoticeStore';
+import { type DataNotice, NoticeStore } from './NoticeStore';
 import { RunStore } from './RunStore';
 import { WriteQueue } from './WriteQueue';
 
@@ -38,7 +38,7 @@ export async function loadServices(overlayControl: OverlayControl, relaunchApp: 
 
     const writeQueue = new WriteQueue();
     const noticeStore = new NoticeStore({ notices: [] });
-    function repairValue(notice: LaunchNotice, writeValue: () => Promise<void>): void {
+    function repairValue(notice: DataNotice, writeValue: () => Promise<void>): void {
         noticeStore.addNotice(notice);
         // A full disk must not prevent the launch. The damaged text then stays, and the next launch repairs it.
         void writeQueue.tryWrite(writeValue);

@@ -19,7 +19,9 @@ function inflateRect({ x, y, width, height }: Rect, margin: number): Rect {
     return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }
 
-/** Returns each area, its handle frame and its label, whether or not it is selected. `areas` are fractions of `region`. */
+/**
+ * Returns each area, its handle frame and its label, whether or not it is selected. `areas` are fractions of `region`.
+ */
 export function createAreaObstacles(areas: readonly Rect[], region: Rect): Obstacle[] {
     const obstacles = areas.flatMap(area => {
         const rect = scaleRect(area, region);

@@ -10,7 +10,9 @@ export function clampPosition({ x, y }: Point, size: Size, bounds: Rect): Point 
     };
 }
 
-/** Returns the top left corner, near `preferred`, at which a panel of `size` in `bounds` covers least of `obstacles`. */
+/**
+ * Returns the top left corner, near `preferred`, at which a panel of `size` in `bounds` covers least of `obstacles`.
+ */
 export function findClearPosition(preferred: Point, size: Size, bounds: Rect, obstacles: readonly Obstacle[]): Point {
     const start = clampPosition(preferred, size, bounds);
     const remainingWidth = bounds.width - size.width;

@@ -24,7 +24,10 @@ interface Props {
     children: ReactNode;
 }
 
-/** The floating panel. A drag on any part that is not a button moves it, and a tap on its grip moves it to the other end. */
+/**
+ * The floating panel. A drag on any part that is not a button moves it, and a tap on its grip moves it to the other
+ * end.
+ */
 export function ToolbarFrame(props: Props): ReactNode {
     const { layout, placement, isHidden, hasSection, opensUpward, revealedArea, children } = props;
     const palette = usePalette();

@@ -27,7 +27,9 @@ function getChargerTexts(run: DetectionRun, effect: ChargerComparison | null): {
     };
 }
 
-/** Links to the tips that fit `run`: the charger when it makes a difference, and also moisture for scattered touches. */
+/**
+ * Links to the tips that fit `run`: the charger when it makes a difference, and also moisture for scattered touches.
+ */
 export function ResultAdvice({ run, isScattered = false }: { run: DetectionRun; isScattered?: boolean }): ReactNode {
     const navigation = useNavigation<AppNavigation>();
     const chargerEffect = findChargerEffect(run, useRuns());

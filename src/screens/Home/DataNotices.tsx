@@ -1,12 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { NoticeCard } from '../../components/NoticeCard';
-import type { LaunchNotice } from '../../context/NoticeStore';
+import type { DataNotice } from '../../context/NoticeStore';
 import { useServices } from '../../context/ServicesContext';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useStoreState } from '../../hooks/useStoreState';
 
-const NOTICE_TEXTS: Record<LaunchNotice, { title: string; message: string }> = {
+const NOTICE_TEXTS: Record<DataNotice, { title: string; message: string }> = {
     areasRestored: {
         title: 'Your areas were restored',
         message: 'The saved list was damaged, so its second copy was used. Check that it looks right.',
@@ -29,7 +29,7 @@ const NOTICE_TEXTS: Record<LaunchNotice, { title: string; message: string }> = {
     },
 };
 
-/** The problems that the launch found in the stored data. */
+/** Shows the notices of `NoticeStore`, each with its fix or a button that dismisses it. */
 export function DataNotices(): ReactNode {
     const { configurationStore, noticeStore } = useServices();
     const notices = useStoreState(noticeStore, state => state.notices);

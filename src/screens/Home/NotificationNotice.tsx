@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { NoticeCard } from '../../components/NoticeCard';
 import { useBlockingStatus, usePermission, useSetting } from '../../hooks/useStoreState';
 
-/** Belongs below the master switch: it appears when blocking starts, and must not move the switch from under a finger. */
+/**
+ * Belongs below the master switch: it appears when blocking starts, and must not move the switch from under a finger.
+ */
 export function NotificationNotice({ onAllow }: { onAllow: () => Promise<void> }): ReactNode {
     const { state } = useBlockingStatus();
     const hasPermission = usePermission('notifications');
