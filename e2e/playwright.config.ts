@@ -38,5 +38,7 @@ export default defineConfig({
         cwd: '..',
         env: { E2E_PORT: port },
         url: baseURL,
+        // The default SIGKILL leaves Vite's lock file behind, which can refuse a run that starts right after this one.
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
     },
 });
