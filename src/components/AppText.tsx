@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorRole } from '../theme/palette';
 import { usePalette } from '../theme/ThemeProvider';
 import { TEXT_STYLES, type TextVariant } from '../theme/typography';
@@ -16,6 +16,8 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
         <Text
             style={[TEXT_STYLES[variant], { color: palette[color] }, isCentered && styles.centered, style]}
             {...textProps}
+            // At some densities, Android's fitting also shrinks text that fits, so only enlarged text uses it.
+            adjustsFontSizeToFit={textProps.adjustsFontSizeToFit && PixelRatio.getFontScale() > 1}
         />
     );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type GestureTouchEvent, useManualGesture } from 'react-native-gesture-handler';
 import type { Point } from '../domain/geometry';
@@ -23,28 +23,31 @@ interface Props {
  * Fills its parent and reports each pointer by itself. The built-in gestures merge all pointers into one, so a
  * ghost touch would end or redirect them.
  */
-export function PointerSurface({
-    onPointerDown,
-    onPointerMove,
-    onPointerUp,
-    onPointerCancel,
-    usesWindowCoordinates,
-    testID,
-}: Props): ReactNode {
-    function forwardTouches(listener: (pointer: Pointer) => void): (event: GestureTouchEvent) => void {
-        return event =>
-            event.changedTouches.forEach(({ id, x, y, absoluteX, absoluteY }) =>
-                listener(usesWindowCoordinates ? { id, x: absoluteX, y: absoluteY } : { id, x, y }),
-            );
-    }
-
-    const gesture = useManualGesture({
-        testID,
-        onTouchesDown: forwardTouches(onPointerDown),
-        onTouchesMove: forwardTouches(onPointerMove),
-        onTouchesUp: forwardTouches(onPointerUp),
-        onTouchesCancel: forwardTouches(onPointerCancel),
+export function PointerSurface({ usesWindowCoordinates, testID, ...listeners }: Props): ReactNode {
+    const listenersRef = useRef(listeners);
+    useLayoutEffect(() => {
+        listenersRef.current = listeners;
     });
+
+    // On Android, each new config briefly resets the native handler, which drops a touch event arriving meanwhile.
+    const config = useMemo(() => {
+        function forwardTouches(listenerName: keyof typeof listeners): (event: GestureTouchEvent) => void {
+            return event =>
+                event.changedTouches.forEach(({ id, x, y, absoluteX, absoluteY }) =>
+                    listenersRef.current[listenerName](
+                        usesWindowCoordinates ? { id, x: absoluteX, y: absoluteY } : { id, x, y },
+                    ),
+                );
+        }
+        return {
+            testID,
+            onTouchesDown: forwardTouches('onPointerDown'),
+            onTouchesMove: forwardTouches('onPointerMove'),
+            onTouchesUp: forwardTouches('onPointerUp'),
+            onTouchesCancel: forwardTouches('onPointerCancel'),
+        };
+    }, [testID, usesWindowCoordinates]);
+    const gesture = useManualGesture(config);
     return (
         <GestureDetector gesture={gesture}>
             <View collapsable={false} testID={testID} style={StyleSheet.absoluteFill} />
